@@ -1,0 +1,35 @@
+const UNCOMPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+]
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      roots: ['<rootDir>/tests'],
+      testMatch: ['<rootDir>/tests/{api,domain,store}/**/*.test.js'],
+    },
+    {
+      displayName: 'native',
+      preset: 'jest-expo',
+      roots: ['<rootDir>/tests'],
+      testMatch: ['<rootDir>/tests/{adapters,components,hooks,screens}/**/*.test.js'],
+      resolver: 'react-native-worklets/jest/resolver',
+      moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+      transformIgnorePatterns: [
+        `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+        '/node_modules/@react-native/babel-preset/',
+      ],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/setupNativeModules.js'],
+    },
+  ],
+}
