@@ -1,0 +1,41 @@
+name: Beef Tamales
+aliases: [Tamales de Res, Tamales Rojos]
+description: Soft corn dough is wrapped around shredded beef in a mellow red chili sauce and steamed in husks, about three for each person.
+cuisine: mexican
+servings: 6
+timeMin: 220
+cookware: [6 l pressure cooker, 28 cm deep steamer, 1.5 l blender, electric mixer]
+applianceIds: [pressure-cooker, steamer]
+tasteTags: [savory, spicy, smoky]
+courseTags: [main]
+methodTags: [steam, braise]
+mealTimes: [breakfast, lunch, dinner]
+ingredients:
+  - { ingredientId: beef-chuck, quantity: 700, unit: g, note: cut into 5 cm chunks }
+  - { ingredientId: corn-husk, quantity: 24, unit: whole, note: includes spares, eatenFraction: 0 }
+  - { ingredientId: guajillo-chili, quantity: 4, unit: whole, note: stemmed and seeded }
+  - { ingredientId: ancho-chili, quantity: 2, unit: whole, note: stemmed and seeded }
+  - { ingredientId: white-onion, quantity: 0.5, unit: whole }
+  - { ingredientId: garlic, quantity: 4, unit: clove, note: peeled }
+  - { ingredientId: beef-stock, quantity: 750, unit: ml }
+  - { ingredientId: cumin, quantity: 1, unit: tsp }
+  - { ingredientId: oregano, quantity: 1, unit: tsp }
+  - { ingredientId: salt, quantity: 1.25, unit: tsp }
+  - { ingredientId: lard, quantity: 120, unit: g, note: soft }
+  - { ingredientId: baking-powder, quantity: 1.5, unit: tsp }
+  - { ingredientId: masa-harina, quantity: 350, unit: g }
+  - { ingredientId: salsa, quantity: 120, unit: g, note: red }
+  - { ingredientId: queso-fresco, quantity: 60, unit: g, note: crumbled }
+  - { ingredientId: cilantro, quantity: 2, unit: tbsp, note: chopped }
+  - { ingredientId: lime, quantity: 1, unit: whole, note: cut into wedges }
+steps:
+  - Cover the corn husks with hot water and weigh them down with a plate. Soak for 1 hour, until pliable, while you make the filling.
+  - Put the beef chuck, guajillo chilies, ancho chilies, onion, garlic and beef stock in a pressure cooker. Cook on high pressure for 40 minutes.
+  - Let the pressure fall by itself, about 15 minutes, then open. Strain and keep the broth. Shred the beef, which should pull apart easily.
+  - Blend the strained vegetables with the cumin, oregano, half the salt and a ladle of broth for 1 minute, until smooth. Stir this into the beef.
+  - Beat the lard, baking powder and the rest of the salt for 3 minutes, until fluffy.
+  - Add the masa harina, then beat in lukewarm broth a ladle at a time for 5 minutes, until the dough spreads like thick frosting.
+  - Spread a thin, palm-size square of dough on the wide end of each husk. Add a line of beef, fold in the sides so the dough meets, and fold up the tail.
+  - Stand the tamales open end up in a steamer and cover with the spare husks and the lid. Steam for 1 hour to cook through, topping up the pot so it never runs dry.
+  - When the dough peels cleanly from a husk, turn off the heat. Rest the tamales uncovered for 10 minutes, until firm.
+  - Unwrap and top with the salsa, queso fresco and cilantro. Serve with the lime.
