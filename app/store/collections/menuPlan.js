@@ -1,0 +1,13 @@
+import * as z from 'zod/mini'
+import { MEAL_SLOTS } from '../../domain/plan/entries'
+
+const entrySchema = z.object({
+  id: z.string(),
+  date: z.iso.date(),
+  slot: z.enum(MEAL_SLOTS),
+  recipeId: z.string(),
+  recipeName: z.string(),
+  servings: z.int().check(z.positive()),
+})
+
+export const menuPlanCollection = { name: 'menuPlan', version: 1, schema: z.array(entrySchema), defaultValue: [] }

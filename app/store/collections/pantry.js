@@ -1,0 +1,5 @@
+import * as z from 'zod/mini'
+
+const itemSchema = z.object({ ingredientId: z.string(), name: z.string(), addedAt: z.iso.datetime() })
+
+export const pantryCollection = { name: 'pantry', version: 1, schema: z.array(itemSchema), defaultValue: [] }
