@@ -1,0 +1,98 @@
+"""Finds catalog ingredients in a free-text ingredient name."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+
+from braise.catalog.descriptors import NEUTRAL_TOKENS, PIECE_UNITS_BY_TOKEN, VARIANT_TOKENS
+from braise.catalog.schemas import Ingredient
+from braise.catalog.tokens import Tokens, tokenize_name
+
+
+@dataclass(frozen=True)
+class IngredientIndex:
+    ingredients_by_id: dict[str, Ingredient]
+    ingredients_by_tokens: dict[Tokens, Ingredient]
+    max_token_count: int
+
+
+@dataclass(frozen=True)
+class Resolution:
+    # The one ingredient whose nutrition applies to the text, if there is one.
+    ingredient: Ingredient | None
+    # Every ingredient that the text names, in text order.
+    matched_ingredients: list[Ingredient]
+    # "slice" for "tomato slices".
+    piece_unit: str | None
+    # True when the text may name a food that matched_ingredients lacks: "satay beef".
+    has_unknown_words: bool
+
+
+@dataclass(frozen=True)
+class _Match:
+    ingredient: Ingredient
+    token_indexes: frozenset[int]
+
+
+def create_ingredient_index(ingredients: Iterable[Ingredient]) -> IngredientIndex:
+    ingredients_by_id = {ingredient.id: ingredient for ingredient in ingredients}
+    ingredients_by_tokens = {
+        tokenize_name(name): ingredient
+        for ingredient in ingredients_by_id.values()
+        for name in (ingredient.name, ingredient.plural_name, *ingredient.aliases)
+    }
+    return IngredientIndex(ingredients_by_id, ingredients_by_tokens, max(map(len, ingredients_by_tokens), default=0))
+
+
+def resolve_name(index: IngredientIndex, name: str) -> Resolution:
+    """Match `name` by whole words against the names and aliases in `index`."""
+    tokens = tokenize_name(name)
+    matches = _remove_piece_matches(_find_longest_matches(index, tokens), tokens)
+    matched_ingredients = list({match.ingredient.id: match.ingredient for match in matches}.values())
+
+    matched_indexes = {token_index for match in matches for token_index in match.token_indexes}
+    unmatched_tokens = [token for token_index, token in enumerate(tokens) if token_index not in matched_indexes]
+    significant_tokens = {token for token in unmatched_tokens if not token.isdigit()} - NEUTRAL_TOKENS
+    piece_units = (PIECE_UNITS_BY_TOKEN[token] for token in unmatched_tokens if token in PIECE_UNITS_BY_TOKEN)
+
+    return Resolution(
+        ingredient=None if significant_tokens else _find_most_specific(index, matched_ingredients),
+        matched_ingredients=matched_ingredients,
+        piece_unit=next(piece_units, None),
+        has_unknown_words=not matches or not significant_tokens <= VARIANT_TOKENS,
+    )
+
+
+def _find_longest_matches(index: IngredientIndex, tokens: Tokens) -> list[_Match]:
+    """Omit a name inside a longer one ("butter" in "peanut butter"), but keep both of two names that only overlap."""
+    matches = [
+        _Match(index.ingredients_by_tokens[tokens[start:end]], frozenset(range(start, end)))
+        for start in range(len(tokens))
+        for end in range(start + 1, min(start + index.max_token_count, len(tokens)) + 1)
+        if tokens[start:end] in index.ingredients_by_tokens
+    ]
+    return [match for match in matches if not any(match.token_indexes < other.token_indexes for other in matches)]
+
+
+def _remove_piece_matches(matches: list[_Match], tokens: Tokens) -> list[_Match]:
+    """Omit a piece word that adjoins another name: "cloves" in "garlic cloves" is not the spice."""
+    food_indexes = {
+        token_index
+        for match in matches
+        for token_index in match.token_indexes
+        if tokens[token_index] not in PIECE_UNITS_BY_TOKEN
+    }
+    adjacent_indexes = {token_index + offset for token_index in food_indexes for offset in (-1, 1)} - food_indexes
+    return [match for match in matches if not match.token_indexes <= adjacent_indexes]
+
+
+def _find_most_specific(index: IngredientIndex, ingredients: list[Ingredient]) -> Ingredient | None:
+    """Return the ingredient that descends from all the others: cheddar for "cheddar cheese"."""
+    ingredient_ids = {ingredient.id for ingredient in ingredients}
+    return next((candidate for candidate in ingredients if ingredient_ids <= _get_path_ids(index, candidate)), None)
+
+
+def _get_path_ids(index: IngredientIndex, ingredient: Ingredient) -> set[str]:
+    """Return the ids of `ingredient` and its ancestors."""
+    if ingredient.parent_id is None:
+        return {ingredient.id}
+    return {ingredient.id} | _get_path_ids(index, index.ingredients_by_id[ingredient.parent_id])

@@ -1,0 +1,30 @@
+"""Splits an ingredient name into tokens that ignore case, accents and plurals."""
+
+import re
+import unicodedata
+
+Tokens = tuple[str, ...]
+
+# Punctuation other than dashes is a token, so that "coconut, milk" does not match "coconut milk".
+TOKEN_PATTERN = re.compile(r"[^\W\d_]+|\d+|[^\s\-\u2010-\u2015]")
+APOSTROPHE_PATTERN = re.compile(r"['\u2018\u2019]")
+COMBINING_AND_INVISIBLE_CATEGORIES = {"Mn", "Cf"}
+# Applied in order, these give a singular and its plural one stem: berry and berries, leaf and leaves.
+SUFFIX_REPLACEMENTS = [(r"(?<=\w[^s])s$", ""), (r"(?<=\w\w)e$", ""), (r"y$", "i"), (r"f$", "v")]
+
+
+def tokenize_name(name: str) -> Tokens:
+    decomposed_name = unicodedata.normalize("NFKD", APOSTROPHE_PATTERN.sub("", name)).casefold()
+    folded_name = "".join(
+        character
+        for character in decomposed_name
+        if unicodedata.category(character) not in COMBINING_AND_INVISIBLE_CATEGORIES
+    )
+    return tuple(_stem_word(word) for word in TOKEN_PATTERN.findall(folded_name) if word != "of")
+
+
+def _stem_word(word: str) -> str:
+    # A general stemmer also strips "-ed", which makes "minced garlic" match "mince".
+    for suffix_pattern, replacement in SUFFIX_REPLACEMENTS:
+        word = re.sub(suffix_pattern, replacement, word)
+    return word
