@@ -1,0 +1,13 @@
+# In shop order. Each id is the name of a file in ingredients/.
+- { id: meat, name: Meat and fish }
+- { id: produce, name: Produce }
+- { id: dairy, name: Dairy and eggs }
+- { id: bakery, name: Bakery }
+- { id: grains, name: 'Rice, pasta and grains' }
+- { id: canned, name: Cans and jars }
+- { id: sauces, name: Oils and sauces }
+- { id: spices, name: Spices }
+- { id: baking, name: Baking and nuts }
+- { id: frozen, name: Frozen }
+- { id: drinks, name: Drinks }
+- { id: other, name: Other }
