@@ -1,0 +1,32 @@
+name: Beef Fat Roast Potatoes
+aliases: [Dripping Roast Potatoes, Roasties]
+description: Roughened potatoes roast in sizzling beef fat and rosemary until they shatter outside and turn fluffy within.
+cuisine: british
+servings: 6
+timeMin: 90
+cookware: [35 × 25 cm enameled metal baking dish, 4 l saucepan]
+applianceIds: [oven, baking-dish, saucepan]
+tasteTags: [savory, salty]
+courseTags: [side]
+methodTags: [roast]
+mealTimes: [lunch, dinner]
+ingredients:
+  - {
+      ingredientId: potato,
+      quantity: 1.4,
+      unit: kg,
+      note: 'russet or another starchy kind, peeled and cut into 5 cm chunks',
+    }
+  - { ingredientId: salt, quantity: 2, unit: tsp, note: for the pot, eatenFraction: 0.25 }
+  - { ingredientId: beef-fat, quantity: 6, unit: tbsp, eatenFraction: 0.8 }
+  - { ingredientId: rosemary, quantity: 4, unit: sprig, note: 'half chopped, half left whole' }
+  - { ingredientId: black-pepper, quantity: 0.25, unit: tsp }
+  - { ingredientId: flaky-salt, quantity: 0.5, unit: tsp }
+steps:
+  - Heat the oven to 220 °C. Cover the potatoes with cold water in a saucepan, add the salt and bring to a boil.
+  - Simmer for 8 to 10 minutes, until the edges are soft but the centers are still firm.
+  - Meanwhile, put the beef fat in a metal baking dish and heat it in the oven for 8 minutes, until it shimmers.
+  - Drain the potatoes and let them steam dry for 3 minutes. Shake them in the saucepan until the edges look fluffy.
+  - Carefully spoon them into the hot fat, turn to coat and space them apart. Roast for 30 minutes, until golden underneath.
+  - Turn the potatoes and add the rosemary. Roast for 20 to 25 minutes, until deep golden and crunchy all over.
+  - Spoon off any pooled fat. Sprinkle with the black pepper and flaky salt and serve at once.
