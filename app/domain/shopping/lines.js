@@ -1,0 +1,105 @@
+import { WHOLE_UNIT_ID } from '../quantity/formatAmount'
+import { formatIngredientRow } from '../quantity/formatIngredientRow'
+
+/**
+ * @typedef {object} RecipeQuantity What one recipe contributes to a line.
+ * @property {string} recipeId
+ * @property {string} recipeName
+ * @property {string | null} planDate The date of the plan entry; null when the recipe was added directly.
+ * @property {number | null} quantity Not rounded, in the unit of the line.
+ * @property {boolean} isScaled
+ *
+ * @typedef {object} ShoppingLine The position of a line is its index in the list.
+ * @property {string} id Lines with equal ids merge.
+ * @property {string | null} ingredientId
+ * @property {string} label Shown when ingredientId is null or no longer in the catalog.
+ * @property {string} aisle
+ * @property {string | null} unit Null when the line has no quantity.
+ * @property {boolean} checked
+ * @property {RecipeQuantity[]} recipeQuantities Empty for a free-text line.
+ */
+
+export const DEFAULT_AISLE_ID = 'other'
+export const MAX_LABEL_LENGTH = 100
+const LEADING_AMOUNT = /^[\p{N}.,/]+ ?(x|g|kg|ml|l|oz|lbs?)? /u
+
+export function isTextLine(line) {
+  return line.recipeQuantities.length === 0
+}
+
+export function getRecipeLines(lines, recipeId) {
+  return lines.filter(line => line.recipeQuantities.some(source => source.recipeId === recipeId))
+}
+
+/** @returns {number | null} Null when no element of recipeQuantities has a quantity. */
+export function sumQuantities(recipeQuantities) {
+  return recipeQuantities.reduce((total, { quantity }) => (quantity === null ? total : (total ?? 0) + quantity), null)
+}
+
+/** A community row with no ingredientId is free text, so its id is unique to its recipe. */
+function getLineId(recipe, row, unit) {
+  return `${row.ingredientId ?? `${recipe.id}:${row.name}`}:${unit ?? ''}`
+}
+
+/**
+ * @param {import('../catalog').Recipe} recipe
+ * @param {object} options
+ * @param {import('../catalog').IndexedCatalog} options.catalog
+ * @param {import('../catalog').RecipeIngredient[]} [options.rows] A subset of recipe.ingredients.
+ * @param {number} [options.servings]
+ * @param {string | null} [options.planDate]
+ * @returns {ShoppingLine[]} One line per row, not merged.
+ */
+export function createRecipeLines(
+  recipe,
+  { catalog, rows = recipe.ingredients, servings = recipe.servings, planDate = null },
+) {
+  const source = { recipeId: recipe.id, recipeName: recipe.name, planDate, isScaled: servings !== recipe.servings }
+
+  return rows.map(row => {
+    const quantity = row.quantity === null ? null : (row.quantity * servings) / recipe.servings
+    const unit = quantity === null ? null : (row.unit ?? WHOLE_UNIT_ID)
+    return {
+      id: getLineId(recipe, row, unit),
+      ingredientId: row.ingredientId,
+      label: formatIngredientRow({ ...row, quantity }, { catalog, unitSystem: 'metric' }).name,
+      aisle: catalog.ingredientsById.get(row.ingredientId)?.aisle ?? DEFAULT_AISLE_ID,
+      unit,
+      checked: false,
+      recipeQuantities: [{ ...source, quantity }],
+    }
+  })
+}
+
+function findAisleId(label, ingredients) {
+  const typedName = label.toLowerCase().replace(LEADING_AMOUNT, '')
+  const ingredient = ingredients.find(({ name, pluralName, aliases }) =>
+    [name, pluralName, ...aliases].some(knownName => knownName.toLowerCase() === typedName),
+  )
+  return ingredient?.aisle ?? DEFAULT_AISLE_ID
+}
+
+/**
+ * @param {string} text Not blank.
+ * @returns {ShoppingLine} In the aisle of the ingredient that text names, as in "2 lemons", if there is one.
+ */
+export function createTextLine(text, { id, catalog }) {
+  const label = text.trim().replace(/\s+/g, ' ')
+  const aisle = findAisleId(label, catalog.ingredients)
+  return { id, ingredientId: null, label, aisle, unit: null, checked: false, recipeQuantities: [] }
+}
+
+export function toggleLine(lines, lineId) {
+  return lines.map(line => (line.id === lineId ? { ...line, checked: !line.checked } : line))
+}
+
+/** Moves the line with lineId to the index of the line with targetLineId. */
+export function moveLine(lines, lineId, targetLineId) {
+  const movedLine = lines.find(line => line.id === lineId)
+  const targetIndex = lines.findIndex(line => line.id === targetLineId)
+  if (!movedLine || targetIndex === -1) {
+    return lines
+  }
+  const otherLines = lines.filter(line => line !== movedLine)
+  return [...otherLines.slice(0, targetIndex), movedLine, ...otherLines.slice(targetIndex)]
+}

@@ -1,0 +1,78 @@
+import { indexById } from '../catalog'
+import { createRecipeLines, isTextLine, sumQuantities } from './lines'
+
+// The same quantities summed in another order can differ by a floating-point error.
+const QUANTITY_TOLERANCE = 1e-6
+
+export function hasSameSource(first, second) {
+  return first.recipeId === second.recipeId && first.planDate === second.planDate
+}
+
+export function hasLargerTotal(line, otherLine) {
+  const [total, otherTotal] = [line, otherLine].map(({ recipeQuantities }) => sumQuantities(recipeQuantities) ?? 0)
+  return total > otherTotal + QUANTITY_TOLERANCE
+}
+
+function addRecipeQuantity(recipeQuantities, addition) {
+  const existing = recipeQuantities.find(recipeQuantity => hasSameSource(recipeQuantity, addition))
+  if (!existing) {
+    return [...recipeQuantities, addition]
+  }
+  const sum = {
+    ...addition,
+    quantity: sumQuantities([existing, addition]),
+    isScaled: existing.isScaled || addition.isScaled,
+  }
+  return recipeQuantities.map(recipeQuantity => (recipeQuantity === existing ? sum : recipeQuantity))
+}
+
+function mergeLines(lines, newLines) {
+  const linesById = indexById(lines)
+  for (const newLine of newLines) {
+    const line = linesById.get(newLine.id) ?? { ...newLine, recipeQuantities: [] }
+    const recipeQuantities = newLine.recipeQuantities.reduce(addRecipeQuantity, line.recipeQuantities)
+    linesById.set(line.id, { ...line, recipeQuantities })
+  }
+  return [...linesById.values()]
+}
+
+function uncheckIncreasedLines(lines, previousLines) {
+  const previousLinesById = indexById(previousLines)
+  return lines.map(line =>
+    line.checked && hasLargerTotal(line, previousLinesById.get(line.id)) ? { ...line, checked: false } : line,
+  )
+}
+
+/**
+ * Appends newLines, adding the quantities of lines with equal ids. A checked line whose total increases is unchecked.
+ *
+ * @param {import('./lines').ShoppingLine[]} lines
+ * @param {import('./lines').ShoppingLine[]} newLines Unchecked.
+ */
+export function addLines(lines, newLines) {
+  return uncheckIncreasedLines(mergeLines(lines, newLines), lines)
+}
+
+/**
+ * Replaces the quantities that were added for dates by those of meals. A line that is still needed keeps its index,
+ * and stays checked unless its total increases.
+ *
+ * @param {import('./lines').ShoppingLine[]} lines
+ * @param {object} options
+ * @param {string[]} options.dates
+ * @param {{ entry: import('../plan/entries').PlanEntry, recipe: import('../catalog').Recipe }[]} options.meals
+ * @param {import('../catalog').IndexedCatalog} options.catalog
+ */
+export function replacePlannedLines(lines, { dates, meals, catalog }) {
+  const plannedLines = meals.flatMap(({ entry, recipe }) =>
+    createRecipeLines(recipe, { catalog, servings: entry.servings, planDate: entry.date }),
+  )
+  const plannedLineIds = new Set(plannedLines.map(line => line.id))
+
+  const remainingLines = lines.flatMap(line => {
+    const recipeQuantities = line.recipeQuantities.filter(({ planDate }) => !dates.includes(planDate))
+    const isNeeded = recipeQuantities.length > 0 || isTextLine(line) || plannedLineIds.has(line.id)
+    return isNeeded ? [{ ...line, recipeQuantities }] : []
+  })
+  return uncheckIncreasedLines(mergeLines(remainingLines, plannedLines), lines)
+}
