@@ -1,35 +1,13 @@
 - id: bread
   name: bread
   pluralName: bread
-  aliases: [white bread, sandwich bread, sliced bread, toast]
+  aliases: [white bread, sandwich bread, sliced bread, toast, crusty bread, baguette, sourdough, rye bread]
   componentIds: [flour]
   ndbNumber: '18069'
   nutritionPer100g: { kcal: 266, proteinG: 8.85, fatG: 3.33, carbsG: 49.42, fiberG: 2.7, sodiumMg: 490 }
   gramsPerUnit: { slice: 29 }
   tips:
     - Bread is a bigger source of salt than it tastes. Whole-grain loaves have about twice the fiber of white.
-
-- id: crusty-bread
-  name: crusty bread
-  pluralName: crusty bread
-  aliases: [baguette, French bread, sourdough, country bread]
-  parentId: bread
-  ndbNumber: '18029'
-  nutritionPer100g: { kcal: 272, proteinG: 10.75, fatG: 2.42, carbsG: 51.88, fiberG: 2.2, sodiumMg: 602 }
-  gramsPerUnit: { slice: 48 }
-  tips:
-    - Crusty bread is low in fat but has about 600 mg of sodium per 100 g. Sourdough made with wheat is not gluten-free.
-
-- id: rye-bread
-  name: rye bread
-  pluralName: rye bread
-  aliases: [pumpernickel, black bread]
-  parentId: bread
-  ndbNumber: '18060'
-  nutritionPer100g: { kcal: 259, proteinG: 8.5, fatG: 3.3, carbsG: 48.3, fiberG: 5.8, sodiumMg: 603 }
-  gramsPerUnit: { slice: 32 }
-  tips:
-    - Rye bread has about 6 g of fiber per 100 g, roughly double that of white bread.
 
 - id: burger-bun
   name: burger bun

@@ -64,25 +64,13 @@
 - id: brown-sugar
   name: brown sugar
   pluralName: brown sugar
-  aliases: [light brown sugar, dark brown sugar, soft brown sugar, muscovado, demerara]
+  aliases: [light brown sugar, dark brown sugar, soft brown sugar, muscovado, demerara, palm sugar]
   parentId: sugar
   ndbNumber: '19334'
   nutritionPer100g: { kcal: 380, proteinG: 0.12, fatG: 0, carbsG: 98.09, fiberG: 0, sodiumMg: 28 }
   gramsPerUnit: { tsp: 4.6, cup: 220 }
   tips:
     - Brown sugar is white sugar with a little molasses, and the two are nutritionally much the same.
-
-- id: palm-sugar
-  name: palm sugar
-  pluralName: palm sugar
-  aliases: [coconut sugar, jaggery, gula melaka]
-  parentId: sugar
-  ndbNumber: '19334'
-  isApproximate: true
-  nutritionPer100g: { kcal: 380, proteinG: 0.12, fatG: 0, carbsG: 98.09, fiberG: 0, sodiumMg: 28 }
-  gramsPerUnit: { tsp: 4.6, cup: 220 }
-  tips:
-    - Palm sugar is less refined than white sugar, but it still counts as added sugar.
 
 - id: powdered-sugar
   name: powdered sugar
@@ -116,17 +104,6 @@
   gramsPerUnit: { tsp: 4.2, tbsp: 13, cup: 208 }
   tips:
     - Vanilla extract makes desserts seem sweeter with less sugar. It is made with alcohol, though alcohol-free kinds exist.
-
-- id: dark-chocolate
-  name: dark chocolate
-  pluralName: dark chocolate
-  aliases: [chocolate, bittersweet chocolate, plain chocolate]
-  componentIds: [sugar]
-  allergens: [milk, soy]
-  ndbNumber: '19904'
-  nutritionPer100g: { kcal: 598, proteinG: 7.79, fatG: 42.63, carbsG: 45.9, fiberG: 10.9, sodiumMg: 20 }
-  tips:
-    - Dark chocolate supplies iron and magnesium, at about 60 kcal per 10 g square. Many bars contain milk or soy.
 
 - id: coconut
   name: coconut

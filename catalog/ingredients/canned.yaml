@@ -205,18 +205,6 @@
   tips:
     - Rinse and squeeze pickled mustard greens before chopping to remove some of their salt.
 
-- id: chipotle-in-adobo
-  name: chipotle in adobo
-  pluralName: chipotles in adobo
-  aliases: [chipotle, chipotle paste, chipotle pepper]
-  componentIds: [chili, tomato, onion, garlic]
-  ndbNumber: '06631'
-  isApproximate: true
-  nutritionPer100g: { kcal: 93, proteinG: 1.93, fatG: 0.93, carbsG: 19.16, fiberG: 2.2, sodiumMg: 2124 }
-  gramsPerUnit: { tsp: 6.5, whole: 13 }
-  tips:
-    - Chipotle in adobo gives smoky depth without bacon. Some brands thicken the sauce with wheat flour.
-
 - id: anchovy
   name: anchovy
   pluralName: anchovies

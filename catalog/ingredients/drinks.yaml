@@ -20,16 +20,6 @@
   tips:
     - Orange juice is high in vitamin C but has little fiber. One small glass a day is a sensible amount.
 
-- id: coffee
-  name: coffee
-  pluralName: coffee
-  aliases: [brewed coffee, black coffee]
-  ndbNumber: '14209'
-  nutritionPer100g: { kcal: 1, proteinG: 0.12, fatG: 0.02, carbsG: 0, fiberG: 0, sodiumMg: 2 }
-  gramsPerUnit: { cup: 237 }
-  tips:
-    - Black coffee has almost no calories. Its caffeine survives cooking, so use decaf if you are sensitive.
-
 - id: alcohol
   name: alcohol
   pluralName: alcohol

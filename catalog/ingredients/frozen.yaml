@@ -42,28 +42,6 @@
   tips:
     - A dumpling wrapper has under 25 kcal and little fat. Yellow ones usually contain egg.
 
-- id: puff-pastry
-  name: puff pastry
-  pluralName: puff pastry
-  aliases: []
-  componentIds: [flour, butter]
-  ndbNumber: '18337'
-  nutritionPer100g: { kcal: 551, proteinG: 7.3, fatG: 38.1, carbsG: 45.1, fiberG: 1.5, sodiumMg: 249 }
-  gramsPerUnit: { sheet: 245, whole: 245 }
-  tips:
-    - Puff pastry is more than one-third fat. Using it only as a lid makes a much lighter pie.
-
-- id: shortcrust-pastry
-  name: shortcrust pastry
-  pluralName: shortcrust pastry
-  aliases: [pie crust, pie dough, shortcrust, pastry]
-  componentIds: [flour, butter]
-  ndbNumber: '18948'
-  nutritionPer100g: { kcal: 445, proteinG: 2.97, fatG: 25.46, carbsG: 51.11, fiberG: 1.8, sodiumMg: 409 }
-  gramsPerUnit: { sheet: 229, whole: 229 }
-  tips:
-    - Shortcrust pastry is about one-quarter fat, so roll it thinly. Some ready-made crusts use lard.
-
 - id: vanilla-ice-cream
   name: vanilla ice cream
   pluralName: vanilla ice cream

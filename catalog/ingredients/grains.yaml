@@ -1,7 +1,7 @@
 - id: rice
   name: rice
   pluralName: rice
-  aliases: [white rice, long-grain rice, long-grain white rice]
+  aliases: [white rice, long-grain rice, long-grain white rice, basmati, basmati rice]
   ndbNumber: '20044'
   nutritionPer100g: { kcal: 365, proteinG: 7.13, fatG: 0.66, carbsG: 79.95, fiberG: 1.3, sodiumMg: 5 }
   gramsPerUnit: { cup: 185 }
@@ -18,17 +18,6 @@
   gramsPerUnit: { cup: 185 }
   tips:
     - Jasmine rice digests quickly. Eating it with vegetables and protein softens the rise in blood sugar.
-
-- id: basmati-rice
-  name: basmati rice
-  pluralName: basmati rice
-  aliases: [basmati]
-  parentId: rice
-  ndbNumber: '20444'
-  nutritionPer100g: { kcal: 365, proteinG: 7.13, fatG: 0.66, carbsG: 79.95, fiberG: 1.3, sodiumMg: 5 }
-  gramsPerUnit: { cup: 185 }
-  tips:
-    - Basmati rice tends to raise blood sugar a little more slowly than most other white rice.
 
 - id: short-grain-rice
   name: short-grain rice
@@ -113,9 +102,10 @@
   pluralName: wheat noodles
   aliases: [noodles, Chinese noodles, udon, ramen, somen]
   componentIds: [flour]
-  ndbNumber: '20116'
+  # Uses the dry pasta row: the dry somen row counts sodium that is discarded with the cooking water.
+  ndbNumber: '20420'
   isApproximate: true
-  nutritionPer100g: { kcal: 356, proteinG: 11.35, fatG: 0.81, carbsG: 74.1, fiberG: 4.3, sodiumMg: 1840 }
+  nutritionPer100g: { kcal: 371, proteinG: 13.04, fatG: 1.51, carbsG: 74.67, fiberG: 3.2, sodiumMg: 6 }
   tips:
     - Wheat noodles are often made with salt. Boil them apart from the soup and much of it drains away with the water.
 

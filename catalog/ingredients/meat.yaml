@@ -188,16 +188,6 @@
   tips:
     - Oxtail gives off a lot of fat in the pot. Cook it a day ahead so that you can remove the fat once it sets.
 
-- id: beef-liver
-  name: beef liver
-  pluralName: beef liver
-  aliases: [ox liver]
-  componentIds: [beef]
-  ndbNumber: '13325'
-  nutritionPer100g: { kcal: 135, proteinG: 20.36, fatG: 3.63, carbsG: 3.89, fiberG: 0, sodiumMg: 69 }
-  tips:
-    - Beef liver is very high in vitamin A, so once a week is plenty. It is usually best avoided in pregnancy.
-
 - id: beef-bones
   name: beef bone
   pluralName: beef bones
@@ -219,16 +209,6 @@
   nutritionPer100g: { kcal: 251, proteinG: 18.17, fatG: 18.98, carbsG: 0.47, fiberG: 0, sodiumMg: 973 }
   tips:
     - Corned beef is cured, with about 970 mg of sodium per 100 g. Enjoy it occasionally, and taste before adding salt.
-
-- id: veal
-  name: veal
-  pluralName: veal
-  aliases: [ground veal, veal mince]
-  componentIds: [beef]
-  ndbNumber: '17142'
-  nutritionPer100g: { kcal: 197, proteinG: 18.58, fatG: 13.06, carbsG: 0, fiberG: 0, sodiumMg: 103 }
-  tips:
-    - Veal is a good source of protein and B vitamins, though it has less iron than beef from older cattle.
 
 - id: beef-fat
   name: beef fat
@@ -275,24 +255,13 @@
 - id: bacon
   name: bacon
   pluralName: bacon
-  aliases: [streaky bacon, lardons, bacon lardons, smoked bacon, rashers]
+  aliases: [streaky bacon, lardons, bacon lardons, smoked bacon, rashers, pancetta]
   componentIds: [pork]
   ndbNumber: '10123'
   nutritionPer100g: { kcal: 417, proteinG: 12.62, fatG: 39.69, carbsG: 1.28, fiberG: 0, sodiumMg: 662 }
   gramsPerUnit: { slice: 28 }
   tips:
     - Bacon is a processed meat that is high in salt and saturated fat. A little, used as a seasoning, flavors a whole pot.
-
-- id: pancetta
-  name: pancetta
-  pluralName: pancetta
-  aliases: [guanciale]
-  parentId: bacon
-  ndbNumber: '10123'
-  isApproximate: true
-  nutritionPer100g: { kcal: 417, proteinG: 12.62, fatG: 39.69, carbsG: 1.28, fiberG: 0, sodiumMg: 662 }
-  tips:
-    - Pancetta is salt-cured and fatty, so a dish that starts with it needs less oil and less salt.
 
 - id: ham
   name: ham

@@ -136,7 +136,21 @@
   name: chili
   pluralName: chilies
   isPluralByMeasure: true
-  aliases: [chilli, chillies, chile, chiles, chilis, chili pepper, chilli pepper, chile pepper, hot pepper]
+  aliases:
+    [
+      chilli,
+      chillies,
+      chile,
+      chiles,
+      chilis,
+      chili pepper,
+      chilli pepper,
+      chile pepper,
+      hot pepper,
+      habanero,
+      Scotch bonnet,
+      chipotle,
+    ]
   ndbNumber: '11819'
   nutritionPer100g: { kcal: 40, proteinG: 1.87, fatG: 0.44, carbsG: 8.81, fiberG: 1.5, sodiumMg: 9 }
   gramsPerUnit: { cup: 150, whole: 14 }
@@ -147,7 +161,18 @@
   name: red chili
   pluralName: red chilies
   isPluralByMeasure: true
-  aliases: [red chilli, red chillies, red chile, red chili pepper, Fresno chili, long red chili]
+  aliases:
+    [
+      red chilli,
+      red chillies,
+      red chile,
+      red chili pepper,
+      Fresno chili,
+      long red chili,
+      bird's eye chili,
+      bird's eye chilli,
+      Thai chili,
+    ]
   parentId: chili
   ndbNumber: '11819'
   nutritionPer100g: { kcal: 40, proteinG: 1.87, fatG: 0.44, carbsG: 8.81, fiberG: 1.5, sodiumMg: 9 }
@@ -167,19 +192,6 @@
   tips:
     - Green chilies add heat and some vitamin C with hardly any sodium, unlike most bottled hot sauces.
 
-- id: birds-eye-chili
-  name: bird's eye chili
-  pluralName: bird's eye chilies
-  isPluralByMeasure: true
-  aliases: [bird's eye chilli, bird's eye chillies, Thai chili, Thai chilli, bird chili]
-  parentId: chili
-  ndbNumber: '11819'
-  isApproximate: true
-  nutritionPer100g: { kcal: 40, proteinG: 1.87, fatG: 0.44, carbsG: 8.81, fiberG: 1.5, sodiumMg: 9 }
-  gramsPerUnit: { whole: 2.01 }
-  tips:
-    - Bird's eye chilies are small but fierce. Milk or yogurt eases the burn better than water does.
-
 - id: jalapeno
   name: jalapeño
   pluralName: jalapeños
@@ -191,19 +203,6 @@
   gramsPerUnit: { cup: 90, whole: 14 }
   tips:
     - A fresh jalapeño has almost no sodium, while the pickled slices in jars are very salty.
-
-- id: habanero
-  name: habanero
-  pluralName: habaneros
-  isPluralByMeasure: true
-  aliases: [habanero pepper, Scotch bonnet, Scotch bonnet pepper]
-  parentId: chili
-  ndbNumber: '11819'
-  isApproximate: true
-  nutritionPer100g: { kcal: 40, proteinG: 1.87, fatG: 0.44, carbsG: 8.81, fiberG: 1.5, sodiumMg: 9 }
-  gramsPerUnit: { whole: 14 }
-  tips:
-    - Wear gloves to cut habaneros. Their capsaicin can sting skin and eyes for hours.
 
 - id: aji-amarillo
   name: ají amarillo
@@ -464,7 +463,7 @@
   name: mushroom
   pluralName: mushrooms
   isPluralByMeasure: true
-  aliases: [oyster mushroom, portobello, wild mushroom]
+  aliases: [oyster mushroom, portobello, wild mushroom, shiitake, shiitake mushroom]
   ndbNumber: '11260'
   nutritionPer100g: { kcal: 22, proteinG: 3.09, fatG: 0.34, carbsG: 3.26, fiberG: 1, sodiumMg: 5 }
   gramsPerUnit: { whole: 18, cup: 70 }
@@ -482,18 +481,6 @@
   gramsPerUnit: { whole: 18, cup: 70 }
   tips:
     - Button mushrooms supply riboflavin, niacin and selenium for just 22 kcal per 100 g.
-
-- id: shiitake-mushroom
-  name: shiitake mushroom
-  pluralName: shiitake mushrooms
-  isPluralByMeasure: true
-  aliases: [shiitake]
-  parentId: mushroom
-  ndbNumber: '11238'
-  nutritionPer100g: { kcal: 34, proteinG: 2.24, fatG: 0.49, carbsG: 6.79, fiberG: 2.5, sodiumMg: 9 }
-  gramsPerUnit: { whole: 19 }
-  tips:
-    - Cook shiitake mushrooms through. Raw or undercooked ones give some people an itchy rash.
 
 - id: eggplant
   name: eggplant

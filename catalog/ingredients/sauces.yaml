@@ -378,19 +378,6 @@
   tips:
     - Balsamic vinegar is sweeter than other vinegars but still has only about 14 kcal a tablespoon. Glazes have much more sugar.
 
-- id: malt-vinegar
-  name: malt vinegar
-  pluralName: malt vinegar
-  aliases: []
-  parentId: vinegar
-  allergens: [gluten]
-  ndbNumber: '02053'
-  isApproximate: true
-  nutritionPer100g: { kcal: 18, proteinG: 0, fatG: 0, carbsG: 0.04, fiberG: 0, sodiumMg: 2 }
-  gramsPerUnit: { tsp: 5, tbsp: 14.9, cup: 238 }
-  tips:
-    - Malt vinegar is brewed from barley, so unlike most vinegars it is not considered gluten-free.
-
 - id: peanut-butter
   name: peanut butter
   pluralName: peanut butter

@@ -336,17 +336,6 @@
   tips:
     - Caraway seeds give strong flavor with almost no sodium, and close to 1 g of fiber a teaspoon.
 
-- id: fennel-seeds
-  name: fennel seed
-  pluralName: fennel seeds
-  isPluralByMeasure: true
-  aliases: [saunf]
-  ndbNumber: '02018'
-  nutritionPer100g: { kcal: 345, proteinG: 15.8, fatG: 14.87, carbsG: 52.29, fiberG: 39.8, sodiumMg: 88 }
-  gramsPerUnit: { tsp: 2, tbsp: 5.8 }
-  tips:
-    - Fennel seeds give lean ground beef the taste of Italian sausage with much less salt and fat.
-
 - id: curry-powder
   name: curry powder
   pluralName: curry powder
@@ -369,18 +358,6 @@
   gramsPerUnit: { tsp: 2, tbsp: 6.3, pinch: 0.12 }
   tips:
     - A pinch of garam masala at the end of cooking revives a curry without more salt or cream.
-
-- id: five-spice
-  name: five-spice powder
-  pluralName: five-spice powder
-  aliases: [five spice, Chinese five spice]
-  componentIds: [star-anise, cinnamon, cloves, fennel-seeds, sichuan-peppercorns]
-  ndbNumber: '02015'
-  isApproximate: true
-  nutritionPer100g: { kcal: 325, proteinG: 14.29, fatG: 14.01, carbsG: 55.83, fiberG: 53.2, sodiumMg: 52 }
-  gramsPerUnit: { tsp: 2, tbsp: 6.3, pinch: 0.12 }
-  tips:
-    - Pure five-spice powder has no added salt. Jars labeled "seasoning" often list salt and sugar first.
 
 - id: garlic-powder
   name: garlic powder
