@@ -17,7 +17,6 @@ class FreeTextRow(Protocol):
     name: str
     quantity: float | None
     unit: str | None
-    note: str | None
 
 
 class CommunityIngredient(CamelModel):
@@ -67,7 +66,7 @@ def _build_row(row: FreeTextRow, resolution: Resolution) -> CommunityIngredient:
         name=row.name,
         quantity=row.quantity,
         unit=row.unit,
-        note=row.note,
+        note=None,
         matched_ingredient_ids=[ingredient.id for ingredient in resolution.matched_ingredients],
         has_unknown_words=resolution.has_unknown_words,
     )

@@ -22,6 +22,8 @@ class Portion:
 def measure_portion(
     ingredient: Ingredient, quantity: float | None, unit: str | None, eaten_fraction: float = 1
 ) -> Portion:
+    if eaten_fraction == 0:
+        return Portion(ingredient, grams=0)
     unit_grams = _get_unit_grams(ingredient, unit) if unit else None
     if quantity is None or unit_grams is None:
         return Portion(ingredient, grams=None)
