@@ -13,8 +13,8 @@ mealTimes: [lunch, dinner]
 ingredients:
   - { ingredientId: flank-steak, quantity: 450, unit: g, note: thinly sliced across the grain }
   - { ingredientId: baking-soda, quantity: 0.25, unit: tsp }
-  - { ingredientId: soy-sauce, quantity: 2, unit: tbsp }
-  - { ingredientId: cornstarch, quantity: 2, unit: tbsp }
+  - { ingredientId: soy-sauce, quantity: 2, unit: tbsp, note: divided }
+  - { ingredientId: cornstarch, quantity: 2, unit: tbsp, note: divided }
   - { ingredientId: oyster-sauce, quantity: 3, unit: tbsp }
   - { ingredientId: beef-stock, quantity: 160, unit: ml }
   - { ingredientId: brown-sugar, quantity: 1, unit: tbsp }

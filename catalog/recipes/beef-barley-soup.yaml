@@ -18,8 +18,8 @@ ingredients:
   - { ingredientId: onion, quantity: 1, unit: whole, note: diced }
   - { ingredientId: garlic, quantity: 3, unit: clove, note: minced }
   - { ingredientId: tomato-paste, quantity: 2, unit: tbsp }
-  - { ingredientId: water, quantity: 750, unit: ml }
-  - { ingredientId: beef-stock, quantity: 1, unit: l }
+  - { ingredientId: water, quantity: 800, unit: ml }
+  - { ingredientId: beef-stock, quantity: 950, unit: ml }
   - { ingredientId: pearl-barley, quantity: 150, unit: g, note: rinsed }
   - { ingredientId: carrot, quantity: 3, unit: whole, note: cut into thick rounds }
   - { ingredientId: celery, quantity: 3, unit: stalk, note: sliced }

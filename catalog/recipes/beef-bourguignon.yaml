@@ -11,7 +11,7 @@ courseTags: [main]
 methodTags: [braise]
 mealTimes: [dinner]
 ingredients:
-  - { ingredientId: beef-chuck, quantity: 1.2, unit: kg, note: cut into 5 cm chunks }
+  - { ingredientId: beef-chuck, quantity: 1200, unit: g, note: cut into 5 cm chunks }
   - { ingredientId: salt, quantity: 1, unit: tsp }
   - { ingredientId: black-pepper, quantity: 0.5, unit: tsp }
   - { ingredientId: bacon, quantity: 120, unit: g, note: 'thick-cut, in short strips' }
@@ -19,6 +19,7 @@ ingredients:
   - { ingredientId: garlic, quantity: 4, unit: clove, note: minced }
   - { ingredientId: tomato-paste, quantity: 2, unit: tbsp }
   - { ingredientId: flour, quantity: 25, unit: g }
+  # eatenFraction excludes the alcohol that evaporates.
   - { ingredientId: red-wine, quantity: 750, unit: ml, note: 'dry, such as Pinot Noir', eatenFraction: 0.5 }
   - { ingredientId: beef-stock, quantity: 300, unit: ml }
   - { ingredientId: thyme, quantity: 5, unit: sprig }
@@ -37,5 +38,5 @@ steps:
   - Return the beef and bacon and add the beef stock, thyme and bay leaves. Bring to a simmer, cover and braise in the oven for 1 hour 30 minutes.
   - Stir in the carrots. Cover and braise for 1 hour, until a fork slides easily into the beef.
   - Near the end, melt the butter in a skillet on medium. Fry the pearl onions and button mushrooms for 15 minutes, until browned and tender.
-  - Skim the stew and remove the thyme stems and bay leaves. Add the skillet's contents and simmer uncovered for 10 minutes, until the sauce coats a spoon.
+  - Skim the stew and remove the thyme stems and bay leaves. Add the pearl onions and mushrooms and simmer uncovered for 10 minutes, until the sauce coats a spoon.
   - Scatter with the parsley. Serve with crusty bread or boiled potatoes if you like.

@@ -13,11 +13,11 @@ mealTimes: [lunch, snack]
 ingredients:
   - { ingredientId: lean-ground-beef, quantity: 400, unit: g }
   - { ingredientId: flour, quantity: 400, unit: g }
-  - { ingredientId: salt, quantity: 1.5, unit: tsp }
+  - { ingredientId: salt, quantity: 1.5, unit: tsp, note: divided }
   - { ingredientId: butter, quantity: 8, unit: tbsp, note: 'cold, diced' }
   - { ingredientId: water, quantity: 150, unit: ml, note: cold }
-  - { ingredientId: egg, quantity: 3, unit: whole }
-  - { ingredientId: olive-oil, quantity: 5, unit: tbsp }
+  - { ingredientId: egg, quantity: 3, unit: whole, note: divided }
+  - { ingredientId: olive-oil, quantity: 5, unit: tbsp, note: divided }
   - { ingredientId: onion, quantity: 2, unit: whole, note: finely chopped }
   - { ingredientId: red-bell-pepper, quantity: 0.5, unit: whole, note: finely diced }
   - { ingredientId: paprika, quantity: 3, unit: tsp }

@@ -13,11 +13,13 @@ mealTimes: [lunch, dinner]
 ingredients:
   - {
       ingredientId: potato,
-      quantity: 1.4,
-      unit: kg,
+      quantity: 1400,
+      unit: g,
       note: 'russet or another starchy kind, peeled and cut into 5 cm chunks',
     }
+  # eatenFraction excludes the salt in the drained water.
   - { ingredientId: salt, quantity: 2, unit: tsp, note: for the pot, eatenFraction: 0.25 }
+  # eatenFraction excludes the fat that remains in the dish.
   - { ingredientId: beef-fat, quantity: 6, unit: tbsp, eatenFraction: 0.8 }
   - { ingredientId: rosemary, quantity: 4, unit: sprig, note: 'half chopped, half left whole' }
   - { ingredientId: black-pepper, quantity: 0.25, unit: tsp }

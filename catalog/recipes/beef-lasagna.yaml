@@ -4,7 +4,7 @@ description: Layers of slow-simmered meat sauce, béchamel and pasta bake under 
 cuisine: italian
 servings: 8
 timeMin: 165
-cookware: [33 × 23 cm baking dish, 5 l Dutch oven, 2 l saucepan]
+cookware: [33 × 23 cm deep baking dish, 5 l Dutch oven, 2 l saucepan]
 applianceIds: [oven, baking-dish, dutch-oven, saucepan]
 tasteTags: [savory]
 courseTags: [main]
@@ -18,7 +18,7 @@ ingredients:
   - { ingredientId: celery, quantity: 1, unit: stalk, note: finely chopped }
   - { ingredientId: garlic, quantity: 3, unit: clove, note: minced }
   - { ingredientId: black-pepper, quantity: 0.5, unit: tsp }
-  - { ingredientId: salt, quantity: 1.5, unit: tsp }
+  - { ingredientId: salt, quantity: 1.5, unit: tsp, note: divided }
   - { ingredientId: tomato-paste, quantity: 3, unit: tbsp }
   - { ingredientId: canned-tomatoes, quantity: 800, unit: g, note: crushed }
   - { ingredientId: water, quantity: 300, unit: ml }

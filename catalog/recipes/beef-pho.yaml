@@ -11,7 +11,8 @@ courseTags: [soup, main]
 methodTags: [boil]
 mealTimes: [breakfast, lunch, dinner]
 ingredients:
-  - { ingredientId: beef-bones, quantity: 1.5, unit: kg, note: marrow and knuckle, eatenFraction: 0.02 }
+  # eatenFraction excludes all but the marrow fat that remains after skimming.
+  - { ingredientId: beef-bones, quantity: 1500, unit: g, note: marrow and knuckle, eatenFraction: 0.02 }
   - { ingredientId: beef-brisket, quantity: 500, unit: g, note: in one piece }
   - { ingredientId: sirloin-steak, quantity: 300, unit: g }
   - {
@@ -23,7 +24,7 @@ ingredients:
   - { ingredientId: ginger, quantity: 80, unit: g, note: split lengthwise, eatenFraction: 0 }
   - { ingredientId: star-anise, quantity: 4, unit: whole, eatenFraction: 0 }
   - { ingredientId: cinnamon-stick, quantity: 1, unit: whole, eatenFraction: 0 }
-  - { ingredientId: cloves, quantity: 4, unit: whole, eatenFraction: 0 }
+  - { ingredientId: cloves, quantity: 4, unit: whole, note: the whole spice, eatenFraction: 0 }
   - { ingredientId: coriander-seeds, quantity: 2, unit: tsp, eatenFraction: 0 }
   - { ingredientId: water, quantity: 4, unit: l }
   - { ingredientId: salt, quantity: 1, unit: tsp }

@@ -13,15 +13,16 @@ mealTimes: [lunch, dinner, snack]
 ingredients:
   - { ingredientId: ground-beef, quantity: 350, unit: g }
   - { ingredientId: napa-cabbage, quantity: 200, unit: g, note: finely chopped }
+  # eatenFraction excludes the salt that drains from the cabbage.
   - { ingredientId: salt, quantity: 0.5, unit: tsp, eatenFraction: 0.5 }
   - { ingredientId: ginger, quantity: 1, unit: tbsp, note: grated }
   - { ingredientId: garlic, quantity: 2, unit: clove, note: minced }
   - { ingredientId: sesame-oil, quantity: 2, unit: tsp }
-  - { ingredientId: soy-sauce, quantity: 4, unit: tbsp }
-  - { ingredientId: scallion, quantity: 4, unit: whole, note: thinly sliced }
+  - { ingredientId: soy-sauce, quantity: 4, unit: tbsp, note: divided }
+  - { ingredientId: scallion, quantity: 4, unit: whole, note: 'thinly sliced, divided' }
   - { ingredientId: dumpling-wrapper, quantity: 36, unit: whole, note: round }
-  - { ingredientId: vegetable-oil, quantity: 2, unit: tbsp }
-  - { ingredientId: water, quantity: 240, unit: ml }
+  - { ingredientId: vegetable-oil, quantity: 2, unit: tbsp, note: divided }
+  - { ingredientId: water, quantity: 240, unit: ml, note: divided }
   - { ingredientId: black-vinegar, quantity: 2, unit: tbsp }
   - { ingredientId: chili-oil, quantity: 1, unit: tbsp, note: with its flakes }
   - { ingredientId: sesame-seeds, quantity: 1, unit: tsp, note: toasted }

@@ -11,14 +11,14 @@ courseTags: [main]
 methodTags: [braise]
 mealTimes: [dinner]
 ingredients:
-  - { ingredientId: beef-chuck, quantity: 1, unit: kg, note: cut into 4 cm chunks }
-  - { ingredientId: shredded-coconut, quantity: 50, unit: g, note: unsweetened }
+  - { ingredientId: beef-chuck, quantity: 1000, unit: g, note: cut into 4 cm chunks }
+  - { ingredientId: shredded-coconut, quantity: 50, unit: g, note: 'unsweetened, divided' }
   - { ingredientId: shallot, quantity: 6, unit: whole, note: chopped }
   - { ingredientId: garlic, quantity: 5, unit: clove, note: peeled }
   - { ingredientId: ginger, quantity: 2, unit: tbsp, note: chopped }
   - { ingredientId: galangal, quantity: 3, unit: tbsp, note: chopped }
-  - { ingredientId: red-chili, quantity: 5, unit: whole, note: sliced }
-  - { ingredientId: water, quantity: 240, unit: ml }
+  - { ingredientId: red-chili, quantity: 5, unit: whole, note: 'sliced, divided' }
+  - { ingredientId: water, quantity: 240, unit: ml, note: divided }
   - { ingredientId: vegetable-oil, quantity: 2, unit: tbsp }
   - { ingredientId: ground-coriander, quantity: 3, unit: tsp }
   - { ingredientId: turmeric, quantity: 1, unit: tsp }
@@ -28,7 +28,7 @@ ingredients:
   - { ingredientId: tamarind-paste, quantity: 1, unit: tbsp }
   - { ingredientId: brown-sugar, quantity: 1, unit: tbsp }
   - { ingredientId: salt, quantity: 1.5, unit: tsp }
-  - { ingredientId: makrut-lime-leaf, quantity: 6, unit: whole, note: 'ribs removed, finely shredded' }
+  - { ingredientId: makrut-lime-leaf, quantity: 6, unit: whole, note: 'ribs removed, finely shredded, divided' }
   - { ingredientId: cucumber, quantity: 1, unit: whole, note: sliced }
 steps:
   - Toast the shredded coconut in a dry Dutch oven on medium-low for 5 minutes, stirring, until deep golden. Save a little for the top and pound the rest until oily.

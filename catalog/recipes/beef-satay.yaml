@@ -19,7 +19,7 @@ ingredients:
   - { ingredientId: turmeric, quantity: 1, unit: tsp }
   - { ingredientId: salt, quantity: 0.75, unit: tsp }
   - { ingredientId: vegetable-oil, quantity: 2, unit: tbsp }
-  - { ingredientId: brown-sugar, quantity: 3, unit: tbsp }
+  - { ingredientId: brown-sugar, quantity: 3, unit: tbsp, note: divided }
   - { ingredientId: coconut-milk, quantity: 160, unit: ml }
   - { ingredientId: peanut-butter, quantity: 5, unit: tbsp }
   - { ingredientId: soy-sauce, quantity: 1, unit: tbsp }
@@ -32,7 +32,7 @@ ingredients:
   - { ingredientId: lime, quantity: 1, unit: whole, note: cut into wedges }
 steps:
   - Grind the lemongrass, shallots, garlic, ground coriander, turmeric, salt, oil and two thirds of the brown sugar in a food processor for 1 minute, until smooth.
-  - Rub this all over the sirloin steak and refrigerate for 1 hour. Put the bamboo skewers to soak at the same time.
+  - Rub this all over the sirloin steak and refrigerate for 1 hour. Soak the bamboo skewers at the same time.
   - Whisk the coconut milk, peanut butter, soy sauce, tamarind paste, water and the rest of the sugar in a saucepan. Simmer on low for 4 minutes, until the dip coats a spoon.
   - Heat the grill to high, about 15 minutes. Meanwhile, thread the steak snugly onto the top half of each skewer.
   - Grill for 6 to 8 minutes, turning often, until charred at the edges and 63 °C inside. Rest for 3 minutes.

@@ -15,12 +15,12 @@ ingredients:
   - { ingredientId: greek-yogurt, quantity: 300, unit: g }
   - { ingredientId: garlic, quantity: 3, unit: clove, note: grated }
   - { ingredientId: lemon-juice, quantity: 2, unit: tbsp }
-  - { ingredientId: salt, quantity: 1, unit: tsp }
+  - { ingredientId: salt, quantity: 1, unit: tsp, note: divided }
   - { ingredientId: tomato-paste, quantity: 1, unit: tbsp }
   - { ingredientId: paprika, quantity: 2, unit: tsp }
   - { ingredientId: cumin, quantity: 1, unit: tsp }
   - { ingredientId: black-pepper, quantity: 0.5, unit: tsp }
-  - { ingredientId: olive-oil, quantity: 2, unit: tbsp }
+  - { ingredientId: olive-oil, quantity: 2, unit: tbsp, note: divided }
   - { ingredientId: red-bell-pepper, quantity: 1, unit: whole, note: cut into 3 cm squares }
   - { ingredientId: green-bell-pepper, quantity: 1, unit: whole, note: cut into 3 cm squares }
   - { ingredientId: yellow-bell-pepper, quantity: 1, unit: whole, note: cut into 3 cm squares }

@@ -25,7 +25,7 @@ ingredients:
   - { ingredientId: sour-cream, quantity: 180, unit: g, note: at room temperature }
   - { ingredientId: parsley, quantity: 2, unit: tbsp, note: chopped }
 steps:
-  - Put a stockpot of water on to boil. Pat the sirloin steak dry and season it with the salt and black pepper.
+  - Put a stockpot of lightly salted water on to boil. Pat the sirloin steak dry and season it with the salt and black pepper.
   - Heat the oil in a skillet on high. Sear the steak in two batches, 2 to 3 minutes each, until browned and 63 °C. Rest it on a plate for at least 3 minutes.
   - Melt the butter in the skillet on medium-high. Fry the button mushrooms and onion for 8 to 10 minutes, until dry and golden.
   - Boil the egg noodles for 7 to 8 minutes, until just tender, then drain.

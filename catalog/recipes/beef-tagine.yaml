@@ -11,12 +11,12 @@ courseTags: [main]
 methodTags: [braise]
 mealTimes: [dinner]
 ingredients:
-  - { ingredientId: beef-chuck, quantity: 1, unit: kg, note: cut into 5 cm chunks }
+  - { ingredientId: beef-chuck, quantity: 1000, unit: g, note: cut into 5 cm chunks }
   - { ingredientId: ground-ginger, quantity: 2, unit: tsp }
   - { ingredientId: cumin, quantity: 1, unit: tsp }
   - { ingredientId: turmeric, quantity: 1, unit: tsp }
   - { ingredientId: black-pepper, quantity: 0.5, unit: tsp }
-  - { ingredientId: salt, quantity: 1.5, unit: tsp }
+  - { ingredientId: salt, quantity: 1.5, unit: tsp, note: divided }
   - { ingredientId: almonds, quantity: 50, unit: g, note: blanched }
   - { ingredientId: olive-oil, quantity: 2, unit: tbsp }
   - { ingredientId: onion, quantity: 2, unit: whole, note: finely chopped }

@@ -3,7 +3,7 @@ aliases: [Tamales de Res, Tamales Rojos]
 description: Soft corn dough is wrapped around shredded beef in a mellow red chili sauce and steamed in husks, about three for each person.
 cuisine: mexican
 servings: 6
-timeMin: 220
+timeMin: 210
 cookware: [6 l pressure cooker, 28 cm deep steamer, 1.5 l blender, electric mixer]
 applianceIds: [pressure-cooker, steamer]
 tasteTags: [savory, spicy, smoky]
@@ -20,7 +20,7 @@ ingredients:
   - { ingredientId: beef-stock, quantity: 750, unit: ml }
   - { ingredientId: cumin, quantity: 1, unit: tsp }
   - { ingredientId: oregano, quantity: 1, unit: tsp }
-  - { ingredientId: salt, quantity: 1.25, unit: tsp }
+  - { ingredientId: salt, quantity: 1, unit: tsp, note: divided }
   - { ingredientId: lard, quantity: 120, unit: g, note: soft }
   - { ingredientId: baking-powder, quantity: 1.5, unit: tsp }
   - { ingredientId: masa-harina, quantity: 350, unit: g }
@@ -36,6 +36,6 @@ steps:
   - Beat the lard, baking powder and the rest of the salt for 3 minutes, until fluffy.
   - Add the masa harina, then beat in lukewarm broth a ladle at a time for 5 minutes, until the dough spreads like thick frosting.
   - Spread a thin, palm-size square of dough on the wide end of each husk. Add a line of beef, fold in the sides so the dough meets, and fold up the tail.
-  - Stand the tamales open end up in a steamer and cover with the spare husks and the lid. Steam for 1 hour to cook through, topping up the pot so it never runs dry.
-  - When the dough peels cleanly from a husk, turn off the heat. Rest the tamales uncovered for 10 minutes, until firm.
+  - Stand the tamales open end up in a steamer under the spare husks and the lid. Steam for 60 to 75 minutes, until the dough peels cleanly from a husk. Do not let the pot boil dry.
+  - Turn off the heat and rest the tamales uncovered for 10 minutes, until firm.
   - Unwrap and top with the salsa, queso fresco and cilantro. Serve with the lime.

@@ -13,13 +13,13 @@ mealTimes: [lunch, dinner]
 ingredients:
   - { ingredientId: sirloin-steak, quantity: 500, unit: g, note: cut into 2 cm cubes }
   - { ingredientId: shaoxing-wine, quantity: 1, unit: tbsp }
-  - { ingredientId: soy-sauce, quantity: 2, unit: tbsp }
-  - { ingredientId: cornstarch, quantity: 1, unit: tbsp }
+  - { ingredientId: soy-sauce, quantity: 2, unit: tbsp, note: divided }
+  - { ingredientId: cornstarch, quantity: 1, unit: tbsp, note: divided }
   - { ingredientId: black-peppercorns, quantity: 3, unit: tsp }
   - { ingredientId: oyster-sauce, quantity: 2, unit: tbsp }
   - { ingredientId: brown-sugar, quantity: 0.5, unit: tbsp }
   - { ingredientId: water, quantity: 80, unit: ml }
-  - { ingredientId: vegetable-oil, quantity: 2, unit: tbsp }
+  - { ingredientId: vegetable-oil, quantity: 2, unit: tbsp, note: divided }
   - { ingredientId: onion, quantity: 1, unit: whole, note: cut into 2 cm squares }
   - { ingredientId: red-bell-pepper, quantity: 1, unit: whole, note: cut into 2 cm squares }
   - { ingredientId: green-bell-pepper, quantity: 1, unit: whole, note: cut into 2 cm squares }

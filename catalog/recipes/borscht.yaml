@@ -21,7 +21,7 @@ ingredients:
   - { ingredientId: beet, quantity: 500, unit: g, note: peeled and cut into matchsticks }
   - { ingredientId: tomato-paste, quantity: 3, unit: tbsp }
   - { ingredientId: sugar, quantity: 0.5, unit: tbsp }
-  - { ingredientId: red-wine-vinegar, quantity: 3, unit: tbsp }
+  - { ingredientId: red-wine-vinegar, quantity: 3, unit: tbsp, note: divided }
   - { ingredientId: potato, quantity: 400, unit: g, note: peeled and cut into 2 cm cubes }
   - { ingredientId: cabbage, quantity: 300, unit: g, note: shredded }
   - { ingredientId: garlic, quantity: 3, unit: clove, note: minced }

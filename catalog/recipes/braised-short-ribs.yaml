@@ -11,26 +11,29 @@ courseTags: [main]
 methodTags: [braise]
 mealTimes: [dinner]
 ingredients:
+  # eatenFraction excludes the bones and the rendered fat that is skimmed off.
   - {
       ingredientId: beef-short-ribs,
-      quantity: 2,
-      unit: kg,
+      quantity: 2000,
+      unit: g,
       note: 'bone-in, cut into 8 cm lengths',
-      eatenFraction: 0.42,
+      eatenFraction: 0.45,
     }
-  - { ingredientId: salt, quantity: 2, unit: tsp }
+  - { ingredientId: salt, quantity: 2, unit: tsp, note: divided }
   - { ingredientId: black-pepper, quantity: 1, unit: tsp }
   - { ingredientId: vegetable-oil, quantity: 1, unit: tbsp }
+  # eatenFraction excludes the strained vegetables, here and in the next 3 rows.
   - { ingredientId: onion, quantity: 1, unit: whole, note: chopped, eatenFraction: 0.3 }
   - { ingredientId: carrot, quantity: 2, unit: whole, note: chopped, eatenFraction: 0.3 }
   - { ingredientId: celery, quantity: 2, unit: stalk, note: chopped, eatenFraction: 0.3 }
   - { ingredientId: garlic, quantity: 4, unit: clove, note: crushed, eatenFraction: 0.3 }
   - { ingredientId: tomato-paste, quantity: 2, unit: tbsp }
   - { ingredientId: flour, quantity: 15, unit: g }
+  # eatenFraction excludes the alcohol that evaporates.
   - { ingredientId: red-wine, quantity: 500, unit: ml, note: dry, eatenFraction: 0.5 }
   - { ingredientId: beef-stock, quantity: 500, unit: ml }
   - { ingredientId: thyme, quantity: 6, unit: sprig }
-  - { ingredientId: potato, quantity: 1.2, unit: kg, note: peeled and quartered }
+  - { ingredientId: potato, quantity: 1200, unit: g, note: peeled and quartered }
   - { ingredientId: butter, quantity: 4, unit: tbsp }
   - { ingredientId: milk, quantity: 180, unit: ml, note: warm }
   - { ingredientId: parsley, quantity: 2, unit: tbsp, note: chopped }

@@ -20,8 +20,8 @@ ingredients:
   - { ingredientId: ginger, quantity: 0.5, unit: tbsp, note: grated }
   - { ingredientId: black-pepper, quantity: 0.25, unit: tsp }
   - { ingredientId: onion, quantity: 1, unit: whole, note: thinly sliced }
-  - { ingredientId: scallion, quantity: 4, unit: whole, note: sliced }
-  - { ingredientId: vegetable-oil, quantity: 1, unit: tbsp }
+  - { ingredientId: scallion, quantity: 4, unit: whole, note: 'sliced, divided' }
+  - { ingredientId: vegetable-oil, quantity: 1, unit: tbsp, note: divided }
   - { ingredientId: sesame-seeds, quantity: 2, unit: tsp, note: toasted }
   - { ingredientId: lettuce, quantity: 16, unit: leaf }
   - { ingredientId: kimchi, quantity: 120, unit: g }

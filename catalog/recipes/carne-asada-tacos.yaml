@@ -12,6 +12,7 @@ methodTags: [grill]
 mealTimes: [lunch, dinner]
 ingredients:
   - { ingredientId: skirt-steak, quantity: 600, unit: g }
+  # eatenFraction excludes the discarded marinade, here and in the rows below.
   - { ingredientId: orange-juice, quantity: 80, unit: ml, eatenFraction: 0.4 }
   - { ingredientId: lime-juice, quantity: 3, unit: tbsp, eatenFraction: 0.4 }
   - { ingredientId: vegetable-oil, quantity: 2, unit: tbsp, eatenFraction: 0.4 }
@@ -30,5 +31,5 @@ steps:
   - Heat the grill to high, about 15 minutes. Lift out the steak, pat it dry and discard the marinade.
   - Grill for 3 to 4 minutes a side, until well charred and the thickest part reads 63 °C.
   - Rest the steak for 5 minutes. Meanwhile, grill the corn tortillas for 20 seconds a side, until soft and spotted, and wrap them in a towel.
-  - Slice the steak thinly across the grain, then chop it into small pieces and toss it with what has run onto the board.
+  - Slice the steak thinly across the grain, then chop it into small pieces.
   - Stack the tortillas in pairs and fill them with the steak, onion and cilantro. Serve with the salsa verde, radishes and lime.

@@ -13,7 +13,7 @@ mealTimes: [breakfast, lunch]
 ingredients:
   - { ingredientId: corned-beef, quantity: 350, unit: g, note: 'cooked, diced' }
   - { ingredientId: potato, quantity: 600, unit: g, note: peeled and cut into 1.5 cm cubes }
-  - { ingredientId: butter, quantity: 3, unit: tbsp }
+  - { ingredientId: butter, quantity: 3, unit: tbsp, note: divided }
   - { ingredientId: onion, quantity: 1, unit: whole, note: diced }
   - { ingredientId: green-bell-pepper, quantity: 1, unit: whole, note: diced }
   - { ingredientId: black-pepper, quantity: 0.5, unit: tsp }

@@ -23,7 +23,7 @@ ingredients:
   - { ingredientId: thyme, quantity: 3, unit: sprig, note: leaves only }
   - { ingredientId: salt, quantity: 1, unit: tsp }
   - { ingredientId: black-pepper, quantity: 0.5, unit: tsp }
-  - { ingredientId: parsley, quantity: 4, unit: tbsp, note: chopped }
+  - { ingredientId: parsley, quantity: 4, unit: tbsp, note: 'chopped, divided' }
   - { ingredientId: ketchup, quantity: 8, unit: tbsp }
   - { ingredientId: brown-sugar, quantity: 2, unit: tbsp }
   - { ingredientId: cider-vinegar, quantity: 1, unit: tbsp }

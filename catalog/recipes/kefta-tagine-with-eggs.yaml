@@ -13,15 +13,15 @@ mealTimes: [breakfast, lunch, dinner]
 ingredients:
   - { ingredientId: lean-ground-beef, quantity: 500, unit: g }
   - { ingredientId: olive-oil, quantity: 2, unit: tbsp }
-  - { ingredientId: onion, quantity: 1, unit: whole, note: grated }
+  - { ingredientId: onion, quantity: 1, unit: whole, note: 'grated, divided' }
   - { ingredientId: garlic, quantity: 3, unit: clove, note: minced }
   - { ingredientId: canned-tomatoes, quantity: 800, unit: g, note: crushed }
-  - { ingredientId: paprika, quantity: 3, unit: tsp }
-  - { ingredientId: cumin, quantity: 3, unit: tsp }
-  - { ingredientId: salt, quantity: 1, unit: tsp }
+  - { ingredientId: paprika, quantity: 3, unit: tsp, note: divided }
+  - { ingredientId: cumin, quantity: 3, unit: tsp, note: divided }
+  - { ingredientId: salt, quantity: 1, unit: tsp, note: divided }
   - { ingredientId: cinnamon, quantity: 0.25, unit: tsp }
-  - { ingredientId: parsley, quantity: 4, unit: tbsp, note: finely chopped }
-  - { ingredientId: cilantro, quantity: 4, unit: tbsp, note: finely chopped }
+  - { ingredientId: parsley, quantity: 4, unit: tbsp, note: 'finely chopped, divided' }
+  - { ingredientId: cilantro, quantity: 4, unit: tbsp, note: 'finely chopped, divided' }
   - { ingredientId: egg, quantity: 4, unit: whole }
 steps:
   - Heat the oil in a deep skillet on medium. Cook the garlic and half the onion for 3 minutes, until soft.

@@ -15,10 +15,10 @@ ingredients:
   - { ingredientId: chili-powder, quantity: 3, unit: tsp }
   - { ingredientId: cumin, quantity: 1, unit: tsp }
   - { ingredientId: garlic, quantity: 2, unit: clove, note: minced }
-  - { ingredientId: salt, quantity: 0.5, unit: tsp }
+  - { ingredientId: salt, quantity: 0.5, unit: tsp, note: divided }
   - { ingredientId: water, quantity: 80, unit: ml }
   - { ingredientId: tortilla-chips, quantity: 280, unit: g }
-  - { ingredientId: cheddar, quantity: 220, unit: g, note: shredded }
+  - { ingredientId: cheddar, quantity: 220, unit: g, note: 'shredded, divided' }
   - { ingredientId: avocado, quantity: 2, unit: whole, note: ripe }
   - { ingredientId: lime-juice, quantity: 2, unit: tbsp }
   - { ingredientId: tomato, quantity: 2, unit: whole, note: seeded and diced }

@@ -18,7 +18,7 @@ ingredients:
   - { ingredientId: cumin, quantity: 0.5, unit: tsp }
   - { ingredientId: black-pepper, quantity: 0.5, unit: tsp }
   - { ingredientId: salt, quantity: 0.25, unit: tsp }
-  - { ingredientId: vegetable-oil, quantity: 2, unit: tbsp }
+  - { ingredientId: vegetable-oil, quantity: 2, unit: tbsp, note: divided }
   - { ingredientId: red-onion, quantity: 2, unit: whole, note: cut into wedges }
   - { ingredientId: aji-amarillo, quantity: 1, unit: whole, note: seeded and cut into strips }
   - { ingredientId: garlic, quantity: 3, unit: clove, note: minced }

@@ -21,12 +21,12 @@ ingredients:
   - { ingredientId: vegetable-oil, quantity: 3, unit: tbsp }
   - { ingredientId: garlic, quantity: 4, unit: clove, note: minced }
   - { ingredientId: ginger, quantity: 1, unit: tbsp, note: grated }
-  - { ingredientId: dried-red-chili, quantity: 6, unit: whole, note: left whole, eatenFraction: 0.2 }
+  - { ingredientId: dried-red-chili, quantity: 6, unit: whole, note: left whole, eatenFraction: 0 }
   - { ingredientId: scallion, quantity: 6, unit: whole, note: cut into short lengths }
   - { ingredientId: sesame-seeds, quantity: 2, unit: tsp, note: toasted }
 steps:
-  - Bring the rice and water to a boil in a saucepan. Cover and cook on low for 15 minutes, until tender, while you carry on.
-  - Toss the flank steak with the cornstarch until every slice is coated. In a cup, stir the soy sauce, brown sugar and beef stock until smooth.
+  - Bring the rice and water to a boil in a saucepan. Cover and cook on low for 15 minutes, until tender, then turn off the heat.
+  - While it cooks, toss the flank steak with the cornstarch until every slice is coated. In a cup, stir the soy sauce, brown sugar and beef stock until smooth.
   - Heat the oil in a wok on high until it shimmers. Sear the steak in two batches, 3 minutes each, until crisp at the edges and at least 63 °C. Rest it on a plate for 3 minutes.
   - Turn the heat to medium and stir-fry the garlic, ginger and dried red chilies for 30 seconds, until fragrant. Pour in the soy sauce mixture and boil for 2 minutes, until syrupy.
   - Return the steak, add the scallions and toss for 1 minute, until glossy. Spoon over the rice and sprinkle with the sesame seeds.

@@ -12,15 +12,17 @@ methodTags: [fry, stir-fry]
 mealTimes: [dinner]
 ingredients:
   - { ingredientId: flank-steak, quantity: 500, unit: g, note: cut across the grain into strips 1 cm thick }
-  - { ingredientId: soy-sauce, quantity: 3, unit: tbsp }
+  - { ingredientId: soy-sauce, quantity: 3, unit: tbsp, note: divided }
   - { ingredientId: egg-white, quantity: 1, unit: whole }
   - { ingredientId: orange, quantity: 2, unit: whole }
   - { ingredientId: orange-juice, quantity: 160, unit: ml }
   - { ingredientId: sugar, quantity: 3, unit: tbsp }
   - { ingredientId: rice-vinegar, quantity: 2, unit: tbsp }
+  # eatenFraction excludes the cornstarch that is shaken off.
   - { ingredientId: cornstarch, quantity: 90, unit: g, eatenFraction: 0.8 }
+  # eatenFraction excludes the frying oil that is not absorbed.
   - { ingredientId: vegetable-oil, quantity: 600, unit: ml, note: for deep-frying, eatenFraction: 0.09 }
-  - { ingredientId: dried-red-chili, quantity: 6, unit: whole, note: left whole, eatenFraction: 0.2 }
+  - { ingredientId: dried-red-chili, quantity: 6, unit: whole, note: left whole, eatenFraction: 0 }
   - { ingredientId: garlic, quantity: 3, unit: clove, note: minced }
   - { ingredientId: ginger, quantity: 1, unit: tbsp, note: grated }
   - { ingredientId: chili-flakes, quantity: 0.5, unit: tsp }
@@ -32,6 +34,6 @@ steps:
   - Stir the orange juice, sugar, rice vinegar and the rest of the soy sauce until no grains remain.
   - Heat the oil in a wok to 190 °C, about 8 minutes. While it heats, press the steak into the cornstarch and shake off the excess.
   - Fry the steak in three batches, 3 minutes each, until crunchy, brown and at least 63 °C inside. Rest it on a rack for 3 minutes.
-  - Turn off the heat and ladle the oil into a dry pot, leaving a thin film. On medium, stir-fry the peel, dried red chilies, garlic, ginger and chili flakes for 1 minute, until fragrant.
+  - Turn off the heat and carefully ladle the oil into a dry pot, leaving a thin film. On medium, stir-fry the peel, dried red chilies, garlic, ginger and chili flakes for 1 minute, until fragrant.
   - Pour in the orange juice mixture. Boil on high for 3 to 4 minutes, until it is thick enough to coat a spoon.
   - Toss in the steak and scallions for 30 seconds, until glazed. Sprinkle with the sesame seeds and serve at once with the orange slices.

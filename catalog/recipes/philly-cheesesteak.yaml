@@ -13,7 +13,7 @@ mealTimes: [lunch, dinner]
 ingredients:
   - { ingredientId: ribeye-steak, quantity: 560, unit: g }
   - { ingredientId: hoagie-roll, quantity: 4, unit: whole, note: split but still hinged }
-  - { ingredientId: vegetable-oil, quantity: 2, unit: tbsp }
+  - { ingredientId: vegetable-oil, quantity: 2, unit: tbsp, note: divided }
   - { ingredientId: onion, quantity: 2, unit: whole, note: thinly sliced }
   - { ingredientId: green-bell-pepper, quantity: 1, unit: whole, note: cut into strips }
   - { ingredientId: salt, quantity: 0.5, unit: tsp }

@@ -11,7 +11,7 @@ courseTags: [main]
 methodTags: [slow-cook, braise]
 mealTimes: [dinner]
 ingredients:
-  - { ingredientId: beef-chuck, quantity: 1.4, unit: kg, note: in one piece }
+  - { ingredientId: beef-chuck, quantity: 1400, unit: g, note: in one piece }
   - { ingredientId: salt, quantity: 1.5, unit: tsp }
   - { ingredientId: black-pepper, quantity: 1, unit: tsp }
   - { ingredientId: vegetable-oil, quantity: 1, unit: tbsp }
@@ -31,7 +31,7 @@ steps:
   - Heat the oil in a skillet on medium-high. Sear the beef for 12 minutes, turning, until deeply browned on all sides. Set it aside.
   - Cook the onion on medium for 4 minutes, until golden. Stir in the garlic and tomato paste for 1 minute, until brick red.
   - Add the beef stock and Worcestershire sauce and bring to a simmer, scraping up the browned bits.
-  - Put the baby potatoes, carrots and thyme in the slow cooker. Set the beef on top and pour the skillet's contents over it.
+  - Put the baby potatoes, carrots and thyme in the slow cooker. Set the beef on top and pour the onion and stock over it.
   - Cover and cook on low for 8 hours, until the beef pulls apart with a fork. Lift the meat and vegetables onto a platter and cover.
   - Skim the liquid, remove the thyme stems and pour it into the skillet. Mix the cornstarch with the water, whisk it in and boil for 3 minutes, until it coats a spoon.
   - Pull the beef into large pieces. Pour the gravy over it and scatter with the parsley.

@@ -14,14 +14,15 @@ ingredients:
   - { ingredientId: flank-steak, quantity: 900, unit: g, note: cut across the grain into 8 cm pieces }
   - { ingredientId: salt, quantity: 1.25, unit: tsp }
   - { ingredientId: black-pepper, quantity: 0.5, unit: tsp }
-  - { ingredientId: olive-oil, quantity: 3, unit: tbsp }
+  - { ingredientId: olive-oil, quantity: 3, unit: tbsp, note: divided }
   - { ingredientId: onion, quantity: 2, unit: whole, note: sliced }
   - { ingredientId: garlic, quantity: 6, unit: clove, note: minced }
   - { ingredientId: cumin, quantity: 2, unit: tsp }
   - { ingredientId: oregano, quantity: 2, unit: tsp }
   - { ingredientId: paprika, quantity: 2, unit: tsp }
   - { ingredientId: tomato-paste, quantity: 2, unit: tbsp }
-  - { ingredientId: white-wine, quantity: 120, unit: ml, note: dry }
+  # eatenFraction excludes the alcohol that evaporates.
+  - { ingredientId: white-wine, quantity: 120, unit: ml, note: dry, eatenFraction: 0.5 }
   - { ingredientId: canned-tomatoes, quantity: 400, unit: g, note: diced }
   - { ingredientId: bay-leaf, quantity: 2, unit: whole, eatenFraction: 0 }
   - { ingredientId: red-bell-pepper, quantity: 1, unit: whole, note: cut into strips }

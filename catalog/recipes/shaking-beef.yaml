@@ -16,12 +16,12 @@ ingredients:
   - { ingredientId: soy-sauce, quantity: 1, unit: tbsp }
   - { ingredientId: fish-sauce, quantity: 1, unit: tbsp }
   - { ingredientId: black-pepper, quantity: 1, unit: tsp }
-  - { ingredientId: sugar, quantity: 1, unit: tbsp }
+  - { ingredientId: sugar, quantity: 1, unit: tbsp, note: divided }
   - { ingredientId: rice-vinegar, quantity: 2, unit: tbsp }
   - { ingredientId: red-onion, quantity: 0.5, unit: whole, note: sliced into thin rings }
   - { ingredientId: watercress, quantity: 120, unit: g }
   - { ingredientId: tomato, quantity: 2, unit: whole, note: sliced }
-  - { ingredientId: vegetable-oil, quantity: 2, unit: tbsp }
+  - { ingredientId: vegetable-oil, quantity: 2, unit: tbsp, note: divided }
   - { ingredientId: butter, quantity: 1, unit: tbsp }
   - { ingredientId: garlic, quantity: 5, unit: clove, note: minced }
   - { ingredientId: scallion, quantity: 2, unit: whole, note: sliced }

@@ -14,7 +14,7 @@ ingredients:
   - { ingredientId: ground-beef, quantity: 560, unit: g, note: cold }
   - { ingredientId: mayonnaise, quantity: 2, unit: tbsp }
   - { ingredientId: ketchup, quantity: 1, unit: tbsp }
-  - { ingredientId: mustard, quantity: 2, unit: tsp }
+  - { ingredientId: mustard, quantity: 0.5, unit: tbsp }
   - { ingredientId: butter, quantity: 1, unit: tbsp, note: soft }
   - { ingredientId: burger-bun, quantity: 4, unit: whole, note: split }
   - { ingredientId: salt, quantity: 0.5, unit: tsp }

@@ -12,6 +12,7 @@ methodTags: []
 mealTimes: [lunch, dinner, snack]
 ingredients:
   - { ingredientId: cucumber, quantity: 2, unit: whole, note: 'thin-skinned, unpeeled' }
+  # eatenFraction excludes the salt that drains from the cucumbers.
   - { ingredientId: salt, quantity: 0.5, unit: tsp, eatenFraction: 0.4 }
   - { ingredientId: garlic, quantity: 3, unit: clove, note: minced }
   - { ingredientId: black-vinegar, quantity: 2, unit: tbsp }

@@ -16,14 +16,14 @@ ingredients:
   - { ingredientId: milk, quantity: 120, unit: ml }
   - { ingredientId: olive-oil, quantity: 3, unit: tbsp }
   - { ingredientId: onion, quantity: 1, unit: whole, note: finely chopped }
-  - { ingredientId: garlic, quantity: 4, unit: clove, note: minced }
-  - { ingredientId: canned-tomatoes, quantity: 1.2, unit: kg, note: crushed }
+  - { ingredientId: garlic, quantity: 4, unit: clove, note: 'minced, divided' }
+  - { ingredientId: canned-tomatoes, quantity: 1200, unit: g, note: crushed }
   - { ingredientId: oregano, quantity: 1, unit: tsp }
-  - { ingredientId: salt, quantity: 1.25, unit: tsp }
+  - { ingredientId: salt, quantity: 1.25, unit: tsp, note: divided }
   - { ingredientId: egg, quantity: 1, unit: whole }
   - { ingredientId: black-pepper, quantity: 0.5, unit: tsp }
   - { ingredientId: parsley, quantity: 4, unit: tbsp, note: chopped }
-  - { ingredientId: parmesan, quantity: 70, unit: g, note: grated }
+  - { ingredientId: parmesan, quantity: 70, unit: g, note: 'grated, divided' }
   - { ingredientId: spaghetti, quantity: 500, unit: g }
   - { ingredientId: basil, quantity: 12, unit: leaf }
 steps:
@@ -31,7 +31,7 @@ steps:
   - Heat the oil in a Dutch oven on medium. Cook the onion and half the garlic for 5 minutes, until soft.
   - Add the canned tomatoes, oregano and half the salt. Simmer on low with the lid ajar for 25 minutes, until thickened, while you make the meatballs.
   - Add the lean ground beef, egg, black pepper, parsley, half the Parmesan and the rest of the garlic and salt to the bowl. Mix lightly and roll into 4 cm balls.
-  - Air-fry them in one layer at 200 °C for 8 to 10 minutes, until browned, in batches if needed. Put a stockpot of water on to boil.
+  - Air-fry them in one layer at 200 °C for 8 to 10 minutes, until browned, in batches if needed. Put a stockpot of lightly salted water on to boil.
   - Lower the meatballs into the sauce. Cover and simmer for 15 minutes, until tender and at least 71 °C inside.
   - Meanwhile, boil the spaghetti for 9 to 11 minutes, until just firm to the bite. Drain and toss it with a ladle of the sauce.
   - Top the spaghetti with the meatballs and sauce. Finish with the basil and the rest of the Parmesan.

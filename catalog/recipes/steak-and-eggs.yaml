@@ -13,8 +13,8 @@ mealTimes: [breakfast, lunch]
 ingredients:
   - { ingredientId: sirloin-steak, quantity: 350, unit: g, note: cut 2.5 cm thick }
   - { ingredientId: salt, quantity: 0.25, unit: tsp }
-  - { ingredientId: black-pepper, quantity: 0.5, unit: tsp }
-  - { ingredientId: vegetable-oil, quantity: 1, unit: tbsp }
+  - { ingredientId: black-pepper, quantity: 0.5, unit: tsp, note: divided }
+  - { ingredientId: vegetable-oil, quantity: 1, unit: tbsp, note: divided }
   - { ingredientId: butter, quantity: 1, unit: tbsp }
   - { ingredientId: cherry-tomato, quantity: 150, unit: g }
   - { ingredientId: egg, quantity: 4, unit: whole }

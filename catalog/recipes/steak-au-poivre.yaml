@@ -18,6 +18,7 @@ ingredients:
   - { ingredientId: butter, quantity: 2, unit: tbsp }
   - { ingredientId: thyme, quantity: 4, unit: sprig }
   - { ingredientId: shallot, quantity: 2, unit: whole, note: minced }
+  # eatenFraction excludes the alcohol that evaporates.
   - { ingredientId: brandy, quantity: 4, unit: tbsp, eatenFraction: 0.5 }
   - { ingredientId: beef-stock, quantity: 180, unit: ml }
   - { ingredientId: heavy-cream, quantity: 160, unit: ml }
@@ -30,5 +31,5 @@ steps:
   - Baste for 6 to 8 minutes, until the center reads 63 °C. For medium-rare, stop sooner at 54 °C, which is below the USDA minimum.
   - Rest the steaks on a warm plate for at least 5 minutes. Meanwhile, cook the shallots in the skillet for 2 minutes, until soft.
   - Turn off the burner and add the brandy from a cup, standing back, as it can ignite. Return to medium and simmer for 1 minute, until almost dry.
-  - Add the beef stock and boil for 3 minutes, until halved. Add the heavy cream and green peppercorns and simmer for 3 minutes, until it coats a spoon.
+  - Add the beef stock and boil for 3 minutes, until reduced by half. Add the heavy cream and green peppercorns and simmer for 3 minutes, until it coats a spoon.
   - Return the steaks with their juices and spoon the sauce over them. Scatter with the parsley.

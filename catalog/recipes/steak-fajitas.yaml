@@ -19,8 +19,8 @@ ingredients:
   - { ingredientId: cumin, quantity: 1, unit: tsp }
   - { ingredientId: black-pepper, quantity: 0.5, unit: tsp }
   - { ingredientId: salt, quantity: 0.5, unit: tsp }
-  - { ingredientId: vegetable-oil, quantity: 2, unit: tbsp }
-  - { ingredientId: flour-tortilla, quantity: 8, unit: whole, note: small }
+  - { ingredientId: vegetable-oil, quantity: 2, unit: tbsp, note: divided }
+  - { ingredientId: flour-tortilla, quantity: 8, unit: whole, note: 20 cm }
   - { ingredientId: red-bell-pepper, quantity: 1, unit: whole, note: cut into strips }
   - { ingredientId: yellow-bell-pepper, quantity: 1, unit: whole, note: cut into strips }
   - { ingredientId: green-bell-pepper, quantity: 1, unit: whole, note: cut into strips }

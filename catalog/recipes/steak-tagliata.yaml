@@ -13,8 +13,8 @@ mealTimes: [lunch, dinner]
 ingredients:
   - { ingredientId: strip-steak, quantity: 600, unit: g, note: cut 2.5 cm thick }
   - { ingredientId: black-pepper, quantity: 0.5, unit: tsp }
-  - { ingredientId: flaky-salt, quantity: 1, unit: tsp }
-  - { ingredientId: olive-oil, quantity: 3, unit: tbsp }
+  - { ingredientId: flaky-salt, quantity: 1, unit: tsp, note: divided }
+  - { ingredientId: olive-oil, quantity: 3, unit: tbsp, note: divided }
   - { ingredientId: lemon, quantity: 1, unit: whole }
   - { ingredientId: arugula, quantity: 120, unit: g }
   - { ingredientId: cherry-tomato, quantity: 250, unit: g, note: halved }

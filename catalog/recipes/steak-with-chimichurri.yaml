@@ -12,7 +12,7 @@ methodTags: [grill]
 mealTimes: [dinner]
 ingredients:
   - { ingredientId: strip-steak, quantity: 800, unit: g, note: cut 3 cm thick }
-  - { ingredientId: salt, quantity: 0.75, unit: tsp }
+  - { ingredientId: salt, quantity: 0.75, unit: tsp, note: divided }
   - { ingredientId: garlic, quantity: 3, unit: clove, note: minced }
   - { ingredientId: oregano, quantity: 2, unit: tsp }
   - { ingredientId: chili-flakes, quantity: 0.5, unit: tsp }

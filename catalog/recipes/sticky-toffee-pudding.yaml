@@ -14,14 +14,14 @@ ingredients:
   - { ingredientId: date, quantity: 200, unit: g, note: pitted and chopped }
   - { ingredientId: water, quantity: 240, unit: ml, note: boiling }
   - { ingredientId: baking-soda, quantity: 1, unit: tsp }
-  - { ingredientId: butter, quantity: 12, unit: tbsp, note: soft }
-  - { ingredientId: brown-sugar, quantity: 280, unit: g }
+  - { ingredientId: butter, quantity: 12, unit: tbsp, note: 'soft, divided' }
+  - { ingredientId: brown-sugar, quantity: 280, unit: g, note: divided }
   - { ingredientId: egg, quantity: 2, unit: whole }
   - { ingredientId: molasses, quantity: 1, unit: tbsp }
   - { ingredientId: vanilla-extract, quantity: 1, unit: tsp }
   - { ingredientId: flour, quantity: 180, unit: g }
   - { ingredientId: baking-powder, quantity: 1.5, unit: tsp }
-  - { ingredientId: salt, quantity: 0.5, unit: tsp }
+  - { ingredientId: salt, quantity: 0.5, unit: tsp, note: divided }
   - { ingredientId: heavy-cream, quantity: 200, unit: ml }
   - { ingredientId: vanilla-ice-cream, quantity: 400, unit: g }
   - { ingredientId: pecans, quantity: 40, unit: g, note: toasted and chopped }

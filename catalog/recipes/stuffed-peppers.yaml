@@ -25,7 +25,7 @@ ingredients:
   - { ingredientId: rice, quantity: 80, unit: g, note: rinsed }
   - { ingredientId: tomato, quantity: 2, unit: whole, note: diced }
   - { ingredientId: water, quantity: 200, unit: ml }
-  - { ingredientId: passata, quantity: 400, unit: g }
+  - { ingredientId: passata, quantity: 400, unit: g, note: divided }
   - { ingredientId: mozzarella, quantity: 100, unit: g, note: shredded }
   - { ingredientId: parsley, quantity: 2, unit: tbsp, note: chopped }
 steps:
@@ -33,6 +33,6 @@ steps:
   - Heat the oil in a skillet on medium-high. Cook the onion and lean ground beef for 8 minutes, breaking it up, until browned and 71 °C.
   - Stir in the garlic, oregano, paprika and salt for 1 minute, until fragrant.
   - Add the rice, tomatoes, water and a quarter of the passata. Cover and simmer on low for 18 minutes, until the rice is almost tender.
-  - Pour the rest of the passata into a baking dish. Stand the hollow vegetables in it and spoon in the filling.
+  - Pour the rest of the passata into a baking dish. Stand the peppers in it and spoon in the filling.
   - Cover tightly with foil. Bake for 35 to 40 minutes, until a knife slips easily through the sides.
   - Uncover, top with the mozzarella and bake for 10 minutes, until browned in spots. Scatter with the parsley and serve with the sauce from the dish.

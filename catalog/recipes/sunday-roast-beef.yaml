@@ -11,15 +11,15 @@ courseTags: [main]
 methodTags: [roast]
 mealTimes: [lunch, dinner]
 ingredients:
-  - { ingredientId: top-round, quantity: 1.4, unit: kg, note: rolled and tied }
-  - { ingredientId: salt, quantity: 2, unit: tsp }
-  - { ingredientId: potato, quantity: 1, unit: kg, note: peeled and cut into 5 cm chunks }
+  - { ingredientId: top-round, quantity: 1400, unit: g, note: rolled and tied }
+  - { ingredientId: salt, quantity: 2, unit: tsp, note: divided }
+  - { ingredientId: potato, quantity: 1000, unit: g, note: peeled and cut into 5 cm chunks }
   - { ingredientId: beef-fat, quantity: 3, unit: tbsp }
   - { ingredientId: dijon-mustard, quantity: 1, unit: tbsp }
   - { ingredientId: rosemary, quantity: 3, unit: sprig, note: leaves chopped }
   - { ingredientId: thyme, quantity: 4, unit: sprig, note: leaves only }
   - { ingredientId: black-pepper, quantity: 1, unit: tsp }
-  - { ingredientId: carrot, quantity: 8, unit: whole, note: 'slender, peeled' }
+  - { ingredientId: carrot, quantity: 8, unit: whole, note: peeled and left whole }
   - { ingredientId: beef-stock, quantity: 300, unit: ml }
   - { ingredientId: flaky-salt, quantity: 0.25, unit: tsp }
 steps:
@@ -28,7 +28,7 @@ steps:
   - Melt the beef fat in a roasting pan on medium-high. Sear the meat for 8 minutes, turning, until brown all over, then take the pan off the heat.
   - Brush the meat with the Dijon mustard and press on the rosemary, thyme and black pepper.
   - Add the potatoes and carrots around it. Turn them until glossy and sprinkle with the rest of the salt.
-  - Roast for 70 to 80 minutes, until the center reads 63 °C. For medium-rare, stop at 54 °C, about 55 minutes in, which is below the USDA minimum.
-  - Move the meat to a warm plate, cover with foil and raise the oven to 230 °C. While it rests, turn the vegetables and roast them for 20 minutes, until crisp.
-  - Lift out the vegetables. Pour the beef stock and resting juices into the pan and boil on the stove for 4 minutes, scraping, until reduced by a third.
+  - Roast for 65 to 80 minutes, until the center reads 63 °C. For medium-rare, check after 50 minutes and stop at 54 °C, which is below the USDA minimum.
+  - Move the meat and carrots to a warm plate, cover with foil and raise the oven to 230 °C. While the meat rests, turn the potatoes and roast them for 20 minutes, until crisp.
+  - Lift out the potatoes and spoon off the fat. Pour the beef stock and resting juices into the pan and boil on the stove for 4 minutes, scraping, until reduced by a third.
   - Remove the string and carve thinly across the grain. Sprinkle with the flaky salt and serve with the vegetables and pan juices.

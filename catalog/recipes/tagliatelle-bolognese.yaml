@@ -18,6 +18,7 @@ ingredients:
   - { ingredientId: celery, quantity: 2, unit: stalk, note: finely diced }
   - { ingredientId: salt, quantity: 1, unit: tsp }
   - { ingredientId: black-pepper, quantity: 0.5, unit: tsp }
+  # eatenFraction excludes the alcohol that evaporates.
   - { ingredientId: white-wine, quantity: 180, unit: ml, note: dry, eatenFraction: 0.5 }
   - { ingredientId: milk, quantity: 240, unit: ml }
   - { ingredientId: nutmeg, quantity: 0.25, unit: tsp }
@@ -33,5 +34,5 @@ steps:
   - Pour in the white wine and simmer for 5 minutes, until the pot is nearly dry.
   - Add the milk and nutmeg and simmer for 10 minutes, until absorbed.
   - Stir in the tomato paste, canned tomatoes and beef stock. Cook on very low with the lid ajar for 2 hours, stirring now and then, until thick and glossy.
-  - Near the end, bring a stockpot of water to a boil. Cook the tagliatelle for 5 to 7 minutes, until just firm to the bite. Save a mug of the water and drain.
+  - Near the end, bring a stockpot of lightly salted water to a boil. Cook the tagliatelle for 5 to 7 minutes, until just firm to the bite. Save a mug of the water and drain.
   - Toss the tagliatelle in the sauce for 1 minute, loosening it with the saved water, until every ribbon is coated. Top with the Parmesan and parsley.

@@ -11,7 +11,7 @@ courseTags: [soup, main]
 methodTags: [braise, boil]
 mealTimes: [lunch, dinner]
 ingredients:
-  - { ingredientId: beef-shank, quantity: 1, unit: kg, note: 'boneless, in large pieces' }
+  - { ingredientId: beef-shank, quantity: 1000, unit: g, note: 'boneless, in large pieces' }
   - { ingredientId: vegetable-oil, quantity: 2, unit: tbsp }
   - { ingredientId: ginger, quantity: 40, unit: g, note: sliced, eatenFraction: 0 }
   - { ingredientId: garlic, quantity: 6, unit: clove, note: crushed, eatenFraction: 0.3 }

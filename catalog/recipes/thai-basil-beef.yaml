@@ -15,7 +15,7 @@ ingredients:
   - { ingredientId: jasmine-rice, quantity: 300, unit: g, note: rinsed }
   - { ingredientId: water, quantity: 450, unit: ml }
   - { ingredientId: red-chili, quantity: 4, unit: whole, note: sliced }
-  - { ingredientId: fish-sauce, quantity: 2, unit: tbsp }
+  - { ingredientId: fish-sauce, quantity: 2, unit: tbsp, note: divided }
   - { ingredientId: garlic, quantity: 6, unit: clove, note: peeled }
   - { ingredientId: vegetable-oil, quantity: 3, unit: tbsp }
   - { ingredientId: egg, quantity: 4, unit: whole }
@@ -28,7 +28,7 @@ ingredients:
 steps:
   - Bring the rice and water to a boil in a saucepan. Cover and cook on low for 15 minutes, until tender, then keep it covered off the heat.
   - Meanwhile, put a few slices of the red chilies in a small dish with half the fish sauce, for the table. Pound the other slices roughly with the garlic.
-  - Heat the oil in a wok on medium-high. Fry the eggs in batches for 2 minutes, until the edges are crisp and the whites are set. Lift them out.
+  - Heat the oil in a wok on medium-high. Fry the eggs in batches, 2 to 3 minutes each, until the edges are crisp and the whites are set. Lift them out.
   - Turn the heat to high. Stir-fry the pounded mixture for 30 seconds, until fragrant.
   - Add the lean ground beef and stir-fry for 5 minutes, breaking it up, until browned and 71 °C.
   - Add the oyster sauce, soy sauce, brown sugar and the rest of the fish sauce. Toss for 1 minute, until absorbed. Off the heat, fold in the Thai basil until it wilts.

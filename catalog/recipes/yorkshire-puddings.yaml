@@ -15,6 +15,7 @@ ingredients:
   - { ingredientId: salt, quantity: 0.5, unit: tsp }
   - { ingredientId: egg, quantity: 4, unit: whole }
   - { ingredientId: milk, quantity: 200, unit: ml }
+  # eatenFraction excludes the fat that remains in the pan.
   - { ingredientId: beef-fat, quantity: 4, unit: tbsp, eatenFraction: 0.75 }
   - { ingredientId: thyme, quantity: 2, unit: sprig, note: leaves only }
   - { ingredientId: flaky-salt, quantity: 0.25, unit: tsp }
