@@ -31,6 +31,6 @@ steps:
   - Pat the beef chuck dry and season it with the salt and black pepper.
   - Heat the oil in a skillet on medium-high. Sear the beef in two batches, 5 minutes each, until well browned. Move it to the slow cooker.
   - Cook the onion in the skillet on medium for 4 minutes, until soft. Stir in the garlic and tomato paste for 1 minute, until brick red.
-  - Pour in a splash of the water and scrape up the browned bits. Tip it all into the slow cooker with the rest of the water.
+  - Pour in the water and scrape up the browned bits. Heat for 3 minutes, until simmering, and tip it all into the slow cooker.
   - Add the beef stock, pearl barley, carrots, celery, thyme and bay leaves. Cover and cook on low for 7 hours, until the beef is tender and the barley is plump.
   - Remove the thyme stems and bay leaves and skim off the fat. Stir in the red wine vinegar and parsley, and serve with crusty bread if you like.

@@ -17,7 +17,7 @@ ingredients:
   - { ingredientId: butter, quantity: 8, unit: tbsp, note: 'cold, diced' }
   - { ingredientId: water, quantity: 150, unit: ml, note: cold }
   - { ingredientId: egg, quantity: 3, unit: whole, note: divided }
-  - { ingredientId: olive-oil, quantity: 5, unit: tbsp, note: divided }
+  - { ingredientId: olive-oil, quantity: 6, unit: tbsp, note: divided }
   - { ingredientId: onion, quantity: 2, unit: whole, note: finely chopped }
   - { ingredientId: red-bell-pepper, quantity: 0.5, unit: whole, note: finely diced }
   - { ingredientId: paprika, quantity: 3, unit: tsp }
@@ -31,7 +31,7 @@ ingredients:
 steps:
   - Mix the flour with half the salt and rub in the butter until sandy. Add the water and knead for 2 minutes, until smooth. Wrap and chill for 1 hour.
   - Meanwhile, boil two thirds of the eggs for 10 minutes, until hard. Cool, peel and chop them.
-  - Heat a splash of the olive oil in a skillet on medium. Cook the onions and red bell pepper for 8 minutes, until soft.
+  - Heat a quarter of the olive oil in a skillet on medium. Cook the onions and red bell pepper for 8 minutes, until soft.
   - Add the lean ground beef, paprika, cumin and the rest of the salt. Cook for 6 minutes, breaking it up, until browned and 71 °C.
   - Fold in the green olives and chopped eggs. Spread the filling on a plate and chill for 30 minutes, until cool.
   - Heat the oven to 200 °C and line a sheet pan with parchment. Roll the dough 3 mm thick and cut it into 12 cm rounds, rerolling the scraps.

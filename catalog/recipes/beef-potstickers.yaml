@@ -28,9 +28,9 @@ ingredients:
   - { ingredientId: sesame-seeds, quantity: 1, unit: tsp, note: toasted }
 steps:
   - Toss the napa cabbage with the salt and leave for 10 minutes, until limp. Wring it dry in a clean towel.
-  - Add the ground beef, ginger, garlic, sesame oil, half the soy sauce and most of the scallions. Stir in one direction for 2 minutes, until sticky.
+  - Add the ground beef, ginger, garlic, sesame oil, half the soy sauce and three quarters of the scallions. Stir in one direction for 2 minutes, until sticky.
   - Put a small mound of filling on each dumpling wrapper. Wet the rim, fold it over and pleat it shut, keeping the rest under a damp towel.
   - Heat half the vegetable oil in a skillet on medium-high. Stand half the potstickers in it and fry for 2 minutes, until golden underneath.
   - Pour in half the water, using the lid as a shield. Cover and steam on medium for 6 minutes, until the filling reads 71 °C.
-  - Uncover and cook for 2 minutes, until the pan is dry and the bottoms are crisp. Cook the second batch the same way.
+  - Uncover and cook for 2 minutes, until the pan is dry and the bottoms are crisp. Cook the second batch the same way, with the rest of the vegetable oil and water.
   - Mix the black vinegar, chili oil and sesame seeds with the rest of the soy sauce and scallions. Serve alongside for dipping.

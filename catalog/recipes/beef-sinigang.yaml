@@ -14,7 +14,7 @@ ingredients:
   - { ingredientId: beef-chuck, quantity: 900, unit: g, note: cut into 4 cm chunks }
   - { ingredientId: water, quantity: 1.8, unit: l }
   - { ingredientId: onion, quantity: 1, unit: whole, note: sliced }
-  - { ingredientId: tomato, quantity: 3, unit: whole, note: 'cut into wedges, divided' }
+  - { ingredientId: tomato, quantity: 4, unit: whole, note: 'cut into wedges, divided' }
   - { ingredientId: salt, quantity: 0.5, unit: tsp }
   - { ingredientId: black-pepper, quantity: 0.25, unit: tsp }
   - { ingredientId: tamarind-paste, quantity: 6, unit: tbsp, note: 'sour, unsweetened' }

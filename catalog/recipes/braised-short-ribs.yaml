@@ -39,7 +39,7 @@ ingredients:
   - { ingredientId: parsley, quantity: 2, unit: tbsp, note: chopped }
   - { ingredientId: flaky-salt, quantity: 0.25, unit: tsp }
 steps:
-  - Heat the oven to 160 °C. Pat the beef short ribs dry and season them with the black pepper and two thirds of the salt.
+  - Heat the oven to 160 °C. Pat the beef short ribs dry and season them with the black pepper and half the salt.
   - Heat the oil in a Dutch oven on medium-high. Sear the ribs in two batches, 10 minutes each, until deeply browned. Set them aside and pour off most of the fat.
   - Cook the onion, carrots and celery on medium for 6 minutes, until golden. Stir in the garlic, tomato paste and flour for 1 minute, until brick red.
   - Stir in the red wine, scraping the base. Boil for 8 minutes, until reduced by half.

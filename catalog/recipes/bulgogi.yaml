@@ -21,7 +21,7 @@ ingredients:
   - { ingredientId: black-pepper, quantity: 0.25, unit: tsp }
   - { ingredientId: onion, quantity: 1, unit: whole, note: thinly sliced }
   - { ingredientId: scallion, quantity: 4, unit: whole, note: 'sliced, divided' }
-  - { ingredientId: vegetable-oil, quantity: 1, unit: tbsp, note: divided }
+  - { ingredientId: vegetable-oil, quantity: 1.5, unit: tbsp, note: divided }
   - { ingredientId: sesame-seeds, quantity: 2, unit: tsp, note: toasted }
   - { ingredientId: lettuce, quantity: 16, unit: leaf }
   - { ingredientId: kimchi, quantity: 120, unit: g }
@@ -29,7 +29,7 @@ steps:
   - Freeze the ribeye steak for 30 minutes, until firm. Slice it across the grain as thinly as you can.
   - Stir the Asian pear, soy sauce, brown sugar, sesame oil, garlic, ginger and black pepper in a large bowl until no grains remain.
   - Mix in the steak, the onion and half the scallions. Cover and refrigerate for 1 hour, or overnight.
-  - Heat a skillet on high for 3 minutes, until it just smokes, and coat it with a little of the vegetable oil.
+  - Heat a skillet on high for 3 minutes, until it just smokes, and coat it with a third of the vegetable oil.
   - Spread in a third of the steak and onion. Cook for 3 to 4 minutes, turning once, until charred at the edges and at least 63 °C.
-  - Wipe the skillet and repeat with the rest, using more vegetable oil each time. Rest the meat for 3 minutes.
+  - Cook two more batches in the rest of the vegetable oil, wiping the skillet before each. Rest the meat for 3 minutes.
   - Top with the sesame seeds and the rest of the scallions. Wrap bites in the lettuce and eat with the kimchi.

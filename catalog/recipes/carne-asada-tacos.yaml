@@ -18,7 +18,7 @@ ingredients:
   - { ingredientId: vegetable-oil, quantity: 2, unit: tbsp, eatenFraction: 0.4 }
   - { ingredientId: garlic, quantity: 4, unit: clove, note: minced }
   - { ingredientId: cumin, quantity: 1, unit: tsp }
-  - { ingredientId: chili-powder, quantity: 2, unit: tsp }
+  - { ingredientId: chili-powder, quantity: 2, unit: tsp, note: mild blend }
   - { ingredientId: salt, quantity: 1.25, unit: tsp, eatenFraction: 0.7 }
   - { ingredientId: corn-tortilla, quantity: 16, unit: whole, note: small }
   - { ingredientId: white-onion, quantity: 1, unit: whole, note: finely diced }

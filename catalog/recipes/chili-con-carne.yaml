@@ -16,7 +16,7 @@ ingredients:
   - { ingredientId: salt, quantity: 0.75, unit: tsp }
   - { ingredientId: onion, quantity: 2, unit: whole, note: diced }
   - { ingredientId: garlic, quantity: 4, unit: clove, note: minced }
-  - { ingredientId: chili-powder, quantity: 6, unit: tsp, note: mild }
+  - { ingredientId: chili-powder, quantity: 6, unit: tsp, note: mild blend }
   - { ingredientId: cumin, quantity: 3, unit: tsp }
   - { ingredientId: smoked-paprika, quantity: 2, unit: tsp }
   - { ingredientId: oregano, quantity: 1, unit: tsp }

@@ -21,7 +21,7 @@ ingredients:
   - { ingredientId: worcestershire-sauce, quantity: 2, unit: tbsp }
   - { ingredientId: thyme, quantity: 4, unit: sprig, note: leaves only }
   - { ingredientId: black-pepper, quantity: 0.5, unit: tsp }
-  - { ingredientId: salt, quantity: 1.25, unit: tsp, note: divided }
+  - { ingredientId: salt, quantity: 1, unit: tsp, note: divided }
   - { ingredientId: potato, quantity: 1200, unit: g, note: peeled and quartered }
   - { ingredientId: butter, quantity: 4, unit: tbsp }
   - { ingredientId: milk, quantity: 120, unit: ml, note: warm }

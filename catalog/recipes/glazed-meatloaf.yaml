@@ -30,7 +30,7 @@ ingredients:
 steps:
   - Heat the oven to 180 °C. Melt the butter in a skillet on medium and cook the onion, carrot and garlic for 7 minutes, until soft. Let them cool a little.
   - Stir the breadcrumbs, milk and eggs in a large bowl. Leave for 5 minutes, until thick.
-  - Add the lean ground beef, cooked vegetables, Worcestershire sauce, thyme, salt, black pepper and most of the parsley. Mix by hand just until even.
+  - Add the lean ground beef, cooked vegetables, Worcestershire sauce, thyme, salt, black pepper and three quarters of the parsley. Mix by hand just until even.
   - Shape into a loaf about 12 cm wide and 6 cm high in a baking dish lined with parchment.
   - Stir the ketchup, brown sugar and cider vinegar and brush half over the loaf. Bake for 40 minutes, until the glaze looks dry.
   - Brush on the rest. Bake for 20 to 25 minutes, until sticky on top and the center reads 71 °C.

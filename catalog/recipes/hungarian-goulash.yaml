@@ -21,7 +21,7 @@ ingredients:
   - { ingredientId: paprika, quantity: 3, unit: tbsp, note: sweet Hungarian }
   - { ingredientId: tomato, quantity: 2, unit: whole, note: chopped }
   - { ingredientId: bay-leaf, quantity: 2, unit: whole, eatenFraction: 0 }
-  - { ingredientId: water, quantity: 1.4, unit: l, note: divided }
+  - { ingredientId: water, quantity: 1.2, unit: l, note: divided }
   - { ingredientId: potato, quantity: 600, unit: g, note: peeled and cut into 2 cm cubes }
   - { ingredientId: carrot, quantity: 3, unit: whole, note: sliced }
   - { ingredientId: red-bell-pepper, quantity: 1, unit: whole, note: diced }

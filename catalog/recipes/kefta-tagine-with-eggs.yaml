@@ -26,7 +26,7 @@ ingredients:
 steps:
   - Heat the oil in a deep skillet on medium. Cook the garlic and half the onion for 3 minutes, until soft.
   - Add the canned tomatoes and half each of the paprika, cumin and salt. Simmer for 15 minutes, until thickened.
-  - Meanwhile, knead the lean ground beef with the cinnamon, most of the parsley and cilantro, and the rest of the onion, paprika, cumin and salt.
+  - Meanwhile, knead the lean ground beef with the cinnamon, three quarters of the parsley and cilantro, and the rest of the onion, paprika, cumin and salt.
   - With damp hands, roll the mixture into 2.5 cm balls.
   - Settle the meatballs in the sauce. Cover and simmer on medium-low for 10 to 12 minutes, turning once, until firm and 71 °C inside.
   - Make a hollow for each of the eggs and crack them in. Cover and cook for 5 to 7 minutes, until the whites are set and the yolks thicken.

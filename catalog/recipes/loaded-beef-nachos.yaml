@@ -12,7 +12,7 @@ methodTags: [bake]
 mealTimes: [snack, dinner]
 ingredients:
   - { ingredientId: lean-ground-beef, quantity: 400, unit: g }
-  - { ingredientId: chili-powder, quantity: 3, unit: tsp }
+  - { ingredientId: chili-powder, quantity: 3, unit: tsp, note: mild blend }
   - { ingredientId: cumin, quantity: 1, unit: tsp }
   - { ingredientId: garlic, quantity: 2, unit: clove, note: minced }
   - { ingredientId: salt, quantity: 0.5, unit: tsp, note: divided }
@@ -30,7 +30,7 @@ steps:
   - Heat the oven to 200 °C and line a sheet pan with parchment.
   - Cook the lean ground beef in a skillet on medium-high for 6 minutes, breaking it up, until browned and 71 °C.
   - Stir in the chili powder, cumin, garlic, water and half the salt. Simmer for 3 minutes, until almost dry.
-  - Spread half the tortilla chips on the pan and top with half the beef and half the cheddar. Repeat for a second layer.
+  - Spread half the tortilla chips on the pan and top with half the beef and half the cheddar. Make a second layer with the rest of the tortilla chips, beef and cheddar.
   - Bake for 6 to 8 minutes, until the cheddar has melted and the edges are toasted.
   - Meanwhile, mash the avocados with the lime juice and the rest of the salt into a chunky guacamole.
   - Scatter the nachos with the tomatoes, red onion, jalapeños and cilantro. Spoon on the guacamole and sour cream and serve at once.

@@ -30,7 +30,7 @@ ingredients:
   - { ingredientId: sesame-seeds, quantity: 2, unit: tsp, note: toasted }
 steps:
   - Mix the flank steak with the egg white and a third of the soy sauce. Marinate for 15 minutes.
-  - Meanwhile, pare the peel from half the oranges and cut it into thin strips. Slice all the fruit for serving.
+  - Meanwhile, scrub the oranges. Pare off half their peel, avoiding the bitter pith, and cut it into thin strips. Slice the fruit for serving.
   - Stir the orange juice, sugar, rice vinegar and the rest of the soy sauce until no grains remain.
   - Heat the oil in a wok to 190 °C, about 8 minutes. While it heats, press the steak into the cornstarch and shake off the excess.
   - Fry the steak in three batches, 3 minutes each, until crunchy, brown and at least 63 °C inside. Rest it on a rack for 3 minutes.

@@ -23,7 +23,7 @@ ingredients:
   - { ingredientId: lemon, quantity: 2, unit: whole, note: halved }
   - { ingredientId: flaky-salt, quantity: 0.25, unit: tsp }
 steps:
-  - Peel and mince the top half of the garlic. Mix it with the rosemary, oregano, salt, black pepper and most of the olive oil.
+  - Peel and mince the top half of the garlic. Mix it with the rosemary, oregano, salt, black pepper and two thirds of the olive oil.
   - Rub this over the lamb chops and marinate for 45 minutes. Meanwhile, heat the grill to medium-high, leaving one side cooler.
   - While they marinate, drizzle the root half of the garlic with the rest of the oil and wrap it in foil. Cook it on the cooler side, lid down, for 30 minutes, until soft.
   - Grill the chops on the hot side for 3 to 4 minutes a side, until browned and 63 °C inside. Move them away from any flames.

@@ -27,6 +27,6 @@ steps:
   - Divide the ground beef into loose balls, two for each burger, and keep them cold. Stir the mayonnaise, ketchup and mustard into a smooth spread.
   - Spread the butter on the buns. Toast them cut side down in a skillet on medium for 1 to 2 minutes, until golden, and set aside.
   - Wipe the skillet and heat it on high for 3 minutes, until it just smokes. Turn on the exhaust fan.
-  - Add a few balls, well apart, and smash them as thin as you can with a spatula. Season with some of the salt and black pepper. Cook for 2 minutes, until the edges are brown and lacy.
+  - Sprinkle the balls with the salt and black pepper. Set a few in the skillet, well apart, and smash them very thin with a spatula. Cook for 2 minutes, until the edges are brown and lacy.
   - Scrape up each patty with its crust, flip and top with American cheese. Cook for 1 minute, until it melts and the beef reads 71 °C. Repeat with the rest.
   - Coat the buns with the spread. Layer each with lettuce, a double stack of patties, tomato and dill pickles, and eat right away.

@@ -19,7 +19,7 @@ ingredients:
   - { ingredientId: garlic, quantity: 4, unit: clove, note: 'minced, divided' }
   - { ingredientId: canned-tomatoes, quantity: 1200, unit: g, note: crushed }
   - { ingredientId: oregano, quantity: 1, unit: tsp }
-  - { ingredientId: salt, quantity: 1.25, unit: tsp, note: divided }
+  - { ingredientId: salt, quantity: 1.5, unit: tsp, note: divided }
   - { ingredientId: egg, quantity: 1, unit: whole }
   - { ingredientId: black-pepper, quantity: 0.5, unit: tsp }
   - { ingredientId: parsley, quantity: 4, unit: tbsp, note: chopped }

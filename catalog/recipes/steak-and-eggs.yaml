@@ -21,7 +21,7 @@ ingredients:
   - { ingredientId: flaky-salt, quantity: 0.25, unit: tsp }
   - { ingredientId: parsley, quantity: 1, unit: tbsp, note: chopped }
 steps:
-  - Pat the sirloin steak dry and season it with the salt and most of the black pepper.
+  - Pat the sirloin steak dry and season it with the salt and half the black pepper.
   - Heat half the oil in a skillet on medium-high until it shimmers. Sear the steak for 4 minutes, until well browned underneath.
   - Turn, add the butter and baste for 4 to 5 minutes, until the center reads 63 °C. For medium-rare, stop sooner at 54 °C, which is below the USDA minimum.
   - Rest the steak on a board for 5 minutes. Meanwhile, roll the cherry tomatoes in the skillet for 2 minutes, until blistered, and lift them out.

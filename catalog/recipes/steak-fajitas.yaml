@@ -14,7 +14,7 @@ ingredients:
   - { ingredientId: skirt-steak, quantity: 600, unit: g, note: cut into lengths that fit the pan }
   - { ingredientId: lime-juice, quantity: 2, unit: tbsp }
   - { ingredientId: garlic, quantity: 3, unit: clove, note: minced }
-  - { ingredientId: chili-powder, quantity: 2, unit: tsp }
+  - { ingredientId: chili-powder, quantity: 2, unit: tsp, note: mild blend }
   - { ingredientId: smoked-paprika, quantity: 1, unit: tsp }
   - { ingredientId: cumin, quantity: 1, unit: tsp }
   - { ingredientId: black-pepper, quantity: 0.5, unit: tsp }

@@ -23,6 +23,6 @@ steps:
   - Pat the strip steak dry. Rub it with the black pepper, half the flaky salt and a third of the olive oil.
   - Heat a skillet on medium-high for 3 minutes, until very hot. Sear the steak for 4 minutes, until deeply browned underneath.
   - Turn and cook for 4 to 5 minutes, until the center reads 63 °C. For medium-rare, stop sooner at 54 °C, which is below the USDA minimum.
-  - Rest the steak for 5 minutes. Meanwhile, squeeze half the lemon into the rest of the oil and whisk until cloudy. Cut the other half into wedges.
+  - Rest the steak for 5 minutes. Meanwhile, squeeze half the lemon into the rest of the oil and whisk until cloudy. Cut the rest of the lemon into wedges.
   - Toss the arugula and cherry tomatoes in the dressing and spread them on a platter.
   - Slice the steak on a slant and lay it on top with its juices. Finish with the Parmesan, the rest of the flaky salt and the lemon wedges.

@@ -23,7 +23,7 @@ ingredients:
   - { ingredientId: egg, quantity: 1, unit: whole }
   - { ingredientId: allspice, quantity: 0.5, unit: tsp }
   - { ingredientId: black-pepper, quantity: 0.5, unit: tsp }
-  - { ingredientId: salt, quantity: 1.75, unit: tsp, note: divided }
+  - { ingredientId: salt, quantity: 1.5, unit: tsp, note: divided }
   - { ingredientId: potato, quantity: 1100, unit: g, note: peeled and quartered }
   - { ingredientId: butter, quantity: 6, unit: tbsp, note: divided }
   - { ingredientId: flour, quantity: 25, unit: g }

@@ -27,7 +27,7 @@ ingredients:
   - { ingredientId: cucumber, quantity: 0.5, unit: whole, note: sliced }
 steps:
   - Bring the rice and water to a boil in a saucepan. Cover and cook on low for 15 minutes, until tender, then keep it covered off the heat.
-  - Meanwhile, put a few slices of the red chilies in a small dish with half the fish sauce, for the table. Pound the other slices roughly with the garlic.
+  - Meanwhile, put a quarter of the red chilies in a small dish with half the fish sauce, for the table. Pound the rest of the red chilies roughly with the garlic.
   - Heat the oil in a wok on medium-high. Fry the eggs in batches, 2 to 3 minutes each, until the edges are crisp and the whites are set. Lift them out.
   - Turn the heat to high. Stir-fry the pounded mixture for 30 seconds, until fragrant.
   - Add the lean ground beef and stir-fry for 5 minutes, breaking it up, until browned and 71 °C.
