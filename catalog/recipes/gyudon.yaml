@@ -27,6 +27,6 @@ steps:
   - Bring the short-grain rice and water to a boil in a saucepan. Cover and cook on low for 13 minutes, until absorbed, then leave covered off the heat for 10 minutes.
   - Meanwhile, bring the dashi, soy sauce, mirin, sake and sugar to a simmer in a skillet.
   - Add the onions and simmer on medium for 6 to 8 minutes, until soft and translucent.
-  - Add the ribeye steak, separating the slices. Simmer gently for 4 minutes, skimming, until no longer pink and at least 63 °C. Rest off the heat for 3 minutes.
+  - Add the ribeye steak, separating the slices. Simmer gently for 4 minutes, skimming, until no longer pink and at least 63 °C. Turn off the heat and rest for 3 minutes.
   - Fluff the rice into bowls. Spoon the steak and onions on top with some of the broth.
   - Finish with the scallions, pickled ginger and shichimi togarashi.

@@ -33,4 +33,4 @@ steps:
   - Heat half the oil in a wok on high until it smokes. Drain half the beef, add it in one layer and leave for 2 minutes, until crusted.
   - Shake the wok for 2 to 3 minutes, until the cubes are brown all over and 63 °C inside. Tip them out and repeat with the rest of the oil and beef.
   - Turn the heat to medium. Add the butter, garlic and scallions, return all the beef and toss for 1 minute, until fragrant and glossy.
-  - Rest off the heat for 3 minutes, then spoon over the salad. Serve with the lime.
+  - Rest the beef on a plate for 3 minutes, then spoon it over the salad. Serve with the lime.

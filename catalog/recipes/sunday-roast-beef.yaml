@@ -29,6 +29,6 @@ steps:
   - Brush the meat with the Dijon mustard and press on the rosemary, thyme and black pepper.
   - Add the potatoes and carrots around it. Turn them until glossy and sprinkle with the rest of the salt.
   - Roast for 65 to 80 minutes, until the center reads 63 °C. For medium-rare, check after 50 minutes and stop at 54 °C, which is below the USDA minimum.
-  - Move the meat and carrots to a warm plate, cover with foil and raise the oven to 230 °C. While the meat rests, turn the potatoes and roast them for 20 minutes, until crisp.
+  - Move the meat and carrots to a warm plate and rest under foil for 20 minutes. Meanwhile, raise the oven to 230 °C, turn the potatoes and roast them until crisp.
   - Lift out the potatoes and spoon off the fat. Pour the beef stock and resting juices into the pan and boil on the stove for 4 minutes, scraping, until reduced by a third.
   - Remove the string and carve thinly across the grain. Sprinkle with the flaky salt and serve with the vegetables and pan juices.
