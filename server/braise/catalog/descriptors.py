@@ -14,12 +14,14 @@ _NEUTRAL_WORDS = """
     beaten boneless chopped cracked crumbled crushed cubed cut deseeded diced drained grated halved julienned melted
     minced peeled pitted quartered rinsed shaved shredded sifted sliced softened squeezed toasted torn trimmed washed
     coarse coarsely fine finely freshly lightly roughly thickly thinly
+    bought divided fed free grass homemade lengthwise packed range store
     cm cup g gram inch kg l lb ml ounce oz pound tablespoon tbsp teaspoon tsp
 """
 
 _VARIANT_WORDS = """
     baked boiled canned cooked dried dry grilled ground leftover roast roasted smoked steamed tinned
     bone can juice juiced lean peel salted skinless tin unsalted unsweetened zest zested
+    fat full low nonfat reduced skim skimmed sodium
     black brown dark green hot light mild plain purple red sweet white yellow
 """
 

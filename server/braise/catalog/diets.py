@@ -15,8 +15,8 @@ def compute_diet_tags(portions: Sequence[Portion], nutrition: Nutrition) -> list
     """Return diet tag ids. An upper limit is not claimed when a portion of unknown weight could exceed it."""
     allergens = {allergen for portion in portions for allergen in portion.ingredient.allergens}
     unweighed_ingredients = [portion.ingredient for portion in portions if portion.grams is None]
-    has_uncounted_carbs = any(not ingredient.is_staple for ingredient in unweighed_ingredients)
-    has_uncounted_sodium = any(
+    has_uncounted_food = any(not ingredient.is_staple for ingredient in unweighed_ingredients)
+    has_uncounted_sodium = has_uncounted_food or any(
         ingredient.nutrition_per_100g.sodium_mg > NEGLIGIBLE_SODIUM_MG_PER_100G for ingredient in unweighed_ingredients
     )
     is_met_by_diet = {
@@ -24,7 +24,7 @@ def compute_diet_tags(portions: Sequence[Portion], nutrition: Nutrition) -> list
         "dairy-free": "milk" not in allergens,
         "nut-free": allergens.isdisjoint({"peanuts", "tree-nuts"}),
         "vegetarian": not any(portion.ingredient.is_meat_or_fish for portion in portions),
-        "low-carb": nutrition.carbs_g <= LOW_CARB_MAX_CARBS_G and not has_uncounted_carbs,
+        "low-carb": nutrition.carbs_g <= LOW_CARB_MAX_CARBS_G and not has_uncounted_food,
         "high-protein": nutrition.protein_g >= HIGH_PROTEIN_MIN_PROTEIN_G,
         "lower-sodium": nutrition.sodium_mg <= LOWER_SODIUM_MAX_SODIUM_MG and not has_uncounted_sodium,
     }

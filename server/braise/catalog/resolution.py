@@ -5,7 +5,10 @@ from dataclasses import dataclass
 
 from braise.catalog.descriptors import NEUTRAL_TOKENS, PIECE_UNITS_BY_TOKEN, VARIANT_TOKENS
 from braise.catalog.schemas import Ingredient
-from braise.catalog.tokens import Tokens, tokenize_name
+from braise.catalog.tokens import Tokens, split_words, tokenize_name
+
+# Plurals that name a different food than their singular does.
+NAMES_BY_DISTINCT_PLURAL: dict[Tokens, Tokens] = {("peppers",): tokenize_name("bell pepper")}
 
 
 @dataclass(frozen=True)
@@ -46,7 +49,7 @@ def create_ingredient_index(ingredients: Iterable[Ingredient]) -> IngredientInde
 def resolve_name(index: IngredientIndex, name: str) -> Resolution:
     """Match `name` by whole words against the names and aliases in `index`."""
     tokens = tokenize_name(name)
-    matches = _remove_piece_matches(_find_longest_matches(index, tokens), tokens)
+    matches = _remove_piece_matches(_find_longest_matches(index, split_words(name), tokens), tokens)
     matched_ingredients = list({match.ingredient.id: match.ingredient for match in matches}.values())
 
     matched_indexes = {token_index for match in matches for token_index in match.token_indexes}
@@ -62,14 +65,21 @@ def resolve_name(index: IngredientIndex, name: str) -> Resolution:
     )
 
 
-def _find_longest_matches(index: IngredientIndex, tokens: Tokens) -> list[_Match]:
+def get_lineage_ids(index: IngredientIndex, ingredient: Ingredient) -> set[str]:
+    """Return the ids of `ingredient` and its ancestors."""
+    if ingredient.parent_id is None:
+        return {ingredient.id}
+    return {ingredient.id} | get_lineage_ids(index, index.ingredients_by_id[ingredient.parent_id])
+
+
+def _find_longest_matches(index: IngredientIndex, words: Tokens, tokens: Tokens) -> list[_Match]:
     """Omit a name inside a longer one ("butter" in "peanut butter"), but keep both of two names that only overlap."""
-    matches = [
-        _Match(index.ingredients_by_tokens[tokens[start:end]], frozenset(range(start, end)))
-        for start in range(len(tokens))
-        for end in range(start + 1, min(start + index.max_token_count, len(tokens)) + 1)
-        if tokens[start:end] in index.ingredients_by_tokens
-    ]
+    matches = []
+    for start in range(len(tokens)):
+        for end in range(start + 1, min(start + index.max_token_count, len(tokens)) + 1):
+            name_tokens = NAMES_BY_DISTINCT_PLURAL.get(words[start:end], tokens[start:end])
+            if name_tokens in index.ingredients_by_tokens:
+                matches.append(_Match(index.ingredients_by_tokens[name_tokens], frozenset(range(start, end))))
     return [match for match in matches if not any(match.token_indexes < other.token_indexes for other in matches)]
 
 
@@ -88,11 +98,4 @@ def _remove_piece_matches(matches: list[_Match], tokens: Tokens) -> list[_Match]
 def _find_most_specific(index: IngredientIndex, ingredients: list[Ingredient]) -> Ingredient | None:
     """Return the ingredient that descends from all the others: cheddar for "cheddar cheese"."""
     ingredient_ids = {ingredient.id for ingredient in ingredients}
-    return next((candidate for candidate in ingredients if ingredient_ids <= _get_path_ids(index, candidate)), None)
-
-
-def _get_path_ids(index: IngredientIndex, ingredient: Ingredient) -> set[str]:
-    """Return the ids of `ingredient` and its ancestors."""
-    if ingredient.parent_id is None:
-        return {ingredient.id}
-    return {ingredient.id} | _get_path_ids(index, index.ingredients_by_id[ingredient.parent_id])
+    return next((candidate for candidate in ingredients if ingredient_ids <= get_lineage_ids(index, candidate)), None)

@@ -14,13 +14,18 @@ SUFFIX_REPLACEMENTS = [(r"(?<=\w[^s])s$", ""), (r"(?<=\w\w)e$", ""), (r"y$", "i"
 
 
 def tokenize_name(name: str) -> Tokens:
+    return tuple(_stem_word(word) for word in split_words(name))
+
+
+def split_words(name: str) -> Tokens:
+    """Return the tokens of `name` before stemming."""
     decomposed_name = unicodedata.normalize("NFKD", APOSTROPHE_PATTERN.sub("", name)).casefold()
     folded_name = "".join(
         character
         for character in decomposed_name
         if unicodedata.category(character) not in COMBINING_AND_INVISIBLE_CATEGORIES
     )
-    return tuple(_stem_word(word) for word in TOKEN_PATTERN.findall(folded_name) if word != "of")
+    return tuple(word for word in TOKEN_PATTERN.findall(folded_name) if word != "of")
 
 
 def _stem_word(word: str) -> str:

@@ -7,7 +7,7 @@ from braise.catalog.errors import CatalogError
 from braise.catalog.images import get_image_path
 from braise.catalog.schemas import TagGroup
 from braise.catalog.source import CatalogSource
-from braise.catalog.source_schemas import IngredientSource, SourceRecord
+from braise.catalog.source_schemas import ArticleSource, IngredientSource, SourceRecord, TagSource
 from braise.catalog.tokens import Tokens, tokenize_name
 
 
@@ -27,7 +27,7 @@ def validate_source(source: CatalogSource, output_directory: Path) -> None:
         *_find_shared_names(source.ingredients),
         *_find_ingredient_errors(source),
         *_find_recipe_errors(source),
-        *_find_missing_images(source, output_directory),
+        *_find_image_errors(source, output_directory),
     ]
     if errors:
         raise CatalogError("\n".join(errors))
@@ -78,16 +78,16 @@ def _find_recipe_errors(source: CatalogSource) -> Iterator[str]:
         yield from _find_unknown_ids(recipe, "mealTimes", recipe.meal_times, _get_tag_ids(source, "mealTime"))
 
 
-def _find_missing_images(source: CatalogSource, output_directory: Path) -> Iterator[str]:
-    references: list[tuple[SourceRecord, str]] = [
-        *((record, record.id) for record in [*source.recipes, *source.appliances]),
-        *((article, article.image_id) for article in source.articles),
-        *((tag, tag.image_id) for tag in source.tags if tag.image_id),
-    ]
-    for record, image_id in references:
-        image_path = get_image_path(output_directory, image_id)
+def _find_image_errors(source: CatalogSource, output_directory: Path) -> Iterator[str]:
+    records_with_images = [*source.recipes, *source.appliances]
+    for record in records_with_images:
+        image_path = get_image_path(output_directory, record.id)
         if not image_path.is_file():
             yield format_record_error(record, f'missing image "{image_path}"')
+
+    records_with_covers: list[ArticleSource | TagSource] = [*source.articles, *source.tags]
+    for record in records_with_covers:
+        yield from _find_unknown_ids(record, "imageId", [record.image_id], _get_ids(records_with_images))
 
 
 def _find_unknown_ids(
