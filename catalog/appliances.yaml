@@ -58,7 +58,7 @@
   type: oven
   name: Air fryer
   description: >-
-    A small convection oven with a strong fan, which crisps potatoes and pastry with only a film of oil. Spread food in
+    A small convection oven with a strong fan, which browns fries and meatballs with only a film of oil. Spread food in
     one layer and shake or turn it halfway. Models differ a good deal, so look a few minutes early the first time, and
     never preheat it with loose parchment in the basket.
 
