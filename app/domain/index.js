@@ -1,0 +1,3 @@
+export { parseQuantity } from './quantity/parseQuantity'
+export { createSearchIndex } from './search/createSearchIndex'
+export { searchRecipes } from './search/searchRecipes'

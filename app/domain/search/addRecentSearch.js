@@ -1,0 +1,23 @@
+import { isQueryTooLong } from './query/tokenizeQuery'
+import { splitWords } from './words'
+
+/** @typedef {{ query: string, searchMode: 'recipe' | 'ingredient' }} RecentSearch */
+
+const MAX_RECENT_SEARCH_COUNT = 5
+
+function normalizeQuery(query) {
+  return splitWords(query).join(' ')
+}
+
+/**
+ * @param {RecentSearch[]} recentSearches Newest first.
+ * @param {RecentSearch} search Ignored when its query has no words or is too long to run.
+ * @returns {RecentSearch[]}
+ */
+export function addRecentSearch(recentSearches, { query, searchMode }) {
+  if (isQueryTooLong(query) || normalizeQuery(query) === '') {
+    return recentSearches
+  }
+  const otherSearches = recentSearches.filter(search => normalizeQuery(search.query) !== normalizeQuery(query))
+  return [{ query: query.trim(), searchMode }, ...otherSearches].slice(0, MAX_RECENT_SEARCH_COUNT)
+}

@@ -1,0 +1,45 @@
+import { MatchQuality } from './matchWord'
+
+/**
+ * @typedef {import('./createSearchIndex').Name} Name
+ * @typedef {import('./query/tokenizeQuery').Token} Token
+ */
+
+/** @returns {number} The highest MatchQuality between token and any of words. */
+export function getTokenQuality(token, words) {
+  return words.reduce((best, word) => Math.max(best, token.qualityByWord.get(word) ?? best), MatchQuality.NONE)
+}
+
+/**
+ * @param {Map<string, Name[]>} namesByWord
+ * @param {Token[]} tokens At least one token.
+ * @returns {Map<Name, number>} The names that hold every token, in any order, each with its weakest token's MatchQuality.
+ */
+export function matchNames(namesByWord, [firstToken, ...otherTokens]) {
+  const qualityByName = new Map()
+  firstToken.qualityByWord.forEach((quality, word) => {
+    namesByWord.get(word)?.forEach(name => qualityByName.set(name, Math.max(quality, qualityByName.get(name) ?? 0)))
+  })
+
+  for (const token of otherTokens) {
+    qualityByName.forEach((quality, name) => {
+      const tokenQuality = getTokenQuality(token, name.words)
+      if (tokenQuality === MatchQuality.NONE) {
+        qualityByName.delete(name)
+      } else if (tokenQuality < quality) {
+        qualityByName.set(name, tokenQuality)
+      }
+    })
+  }
+  return qualityByName
+}
+
+/** @returns {boolean} Whether tokens, which match name with that quality, spell all of it rather than a part. */
+export function isWholeName(name, tokens, quality) {
+  return name.words.length === tokens.length && quality !== MatchQuality.PREFIX
+}
+
+/** @returns {Name[]} The ingredient and allergen names that hold every token. */
+export function findFoodNames({ vocabularyByWord }, tokens) {
+  return [...matchNames(vocabularyByWord, tokens).keys()].filter(name => name.ingredient || name.allergenId)
+}
