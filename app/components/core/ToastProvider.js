@@ -1,0 +1,50 @@
+import { useCallback, useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { Snackbar } from 'react-native-paper'
+import { ToastContext } from '../../context/ToastContext'
+import * as colors from '../../style/colors'
+import * as fonts from '../../style/fonts'
+import * as radii from '../../style/radii'
+import * as sizes from '../../style/sizes'
+import * as spacing from '../../style/spacing'
+import * as typography from '../../style/typography'
+import { Text } from './Text'
+
+const MESSAGE_DURATION_MS = 3500
+const ACTION_DURATION_MS = 6000
+
+export function ToastProvider({ children }) {
+  const [toast, setToast] = useState({ id: 0, isVisible: false })
+
+  const showToast = useCallback((message, action) => {
+    setToast(({ id }) => ({ id: id + 1, isVisible: true, message, action }))
+  }, [])
+
+  function handleDismiss() {
+    // Snackbar dismisses after its action, which may itself have shown the next toast.
+    setToast(current => (current.id === toast.id ? { ...current, isVisible: false } : current))
+  }
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      <Snackbar
+        key={toast.id}
+        visible={toast.isVisible}
+        duration={toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+        action={toast.action && { ...toast.action, labelStyle: styles.actionLabel }}
+        wrapperStyle={styles.wrapper}
+        style={styles.toast}
+        onDismiss={handleDismiss}
+      >
+        <Text color={colors.darkTextPrimary}>{toast.message}</Text>
+      </Snackbar>
+    </ToastContext>
+  )
+}
+
+const styles = StyleSheet.create({
+  wrapper: { bottom: sizes.tabBarClearance - spacing.md },
+  toast: { marginHorizontal: spacing.gutter, borderRadius: radii.container },
+  actionLabel: { ...typography.body, fontFamily: fonts.bold },
+})
