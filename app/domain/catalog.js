@@ -49,3 +49,8 @@ export function getLineageIds(ingredientId, ingredientsById) {
   const parentId = ingredientsById.get(ingredientId)?.parentId
   return parentId ? [ingredientId, ...getLineageIds(parentId, ingredientsById)] : [ingredientId]
 }
+
+/** @returns {Set<string>} The photoUri of every image that catalog shows. */
+export function getPhotoUris({ recipes, appliances, articles, tags }) {
+  return new Set([...recipes, ...appliances, ...articles, ...tags].flatMap(item => item.photoUri ?? []))
+}

@@ -1,0 +1,1 @@
+export const SERVINGS_RANGE = { min: 1, max: 20 }
