@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat')
 const { defineConfig, globalIgnores } = require('eslint/config')
+const expoConfig = require('eslint-config-expo/flat')
 const globals = require('globals')
 
 // Each directory of app/, with the other directories that it may import.

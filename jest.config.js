@@ -17,6 +17,7 @@ module.exports = {
       testEnvironment: 'node',
       roots: ['<rootDir>/tests'],
       testMatch: ['<rootDir>/tests/{api,domain,store}/**/*.test.js'],
+      transform: { '\\.js$': 'babel-jest', '\\.webp$': 'jest-expo/src/preset/assetFileTransformer.js' },
     },
     {
       displayName: 'native',

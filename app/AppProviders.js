@@ -1,0 +1,41 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
+import { NavigationContainer } from '@react-navigation/native'
+import { QueryClientProvider } from '@tanstack/react-query'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { KeyboardProvider } from 'react-native-keyboard-controller'
+import { Portal, ThemeProvider } from 'react-native-paper'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { ToastProvider } from './components/core/ToastProvider'
+import { ServicesContext } from './context/ServicesContext'
+import { componentTheme, navigationTheme } from './style/themes'
+
+/** From back to front: children, sheets, dialogs, the toast. Each overlay can use every context outside its own. */
+function OverlayProviders({ children }) {
+  return (
+    <ToastProvider>
+      <Portal.Host>
+        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      </Portal.Host>
+    </ToastProvider>
+  )
+}
+
+export function AppProviders({ services, initialNavigationState, children }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <QueryClientProvider client={services.queryClient}>
+              <ThemeProvider theme={componentTheme}>
+                <NavigationContainer theme={navigationTheme} initialState={initialNavigationState}>
+                  <OverlayProviders>{children}</OverlayProviders>
+                </NavigationContainer>
+              </ThemeProvider>
+            </QueryClientProvider>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+}

@@ -1,0 +1,3 @@
+export function ContinueCookingCard() {
+  return null
+}

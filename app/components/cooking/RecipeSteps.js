@@ -1,0 +1,3 @@
+export function RecipeSteps() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function SpeechRateSetting() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function ExclusionBanner() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function HiddenRecipesNotice() {
+  return null
+}

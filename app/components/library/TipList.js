@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native'
+import { useCatalog } from '../../hooks/useCatalog'
+import * as colors from '../../style/colors'
+import * as radii from '../../style/radii'
+import * as spacing from '../../style/spacing'
+import { TONES } from '../../style/tones'
+import { Card } from '../core/Card'
+import { Icon } from '../core/Icon'
+import { ScrollContent } from '../core/ScrollContent'
+import { Text } from '../core/Text'
+import { HealthDisclaimer } from './HealthDisclaimer'
+
+function TipCard({ tip, icon, tone }) {
+  const { color, backgroundColor } = TONES[tone]
+
+  return (
+    <Card style={[styles.card, { backgroundColor }]}>
+      <View style={styles.titleRow}>
+        <View style={styles.iconDisc}>
+          <Icon name={icon} size={20} color={color} />
+        </View>
+        <Text variant='heading' role='heading' style={styles.title}>
+          {tip.title}
+        </Text>
+      </View>
+      <Text>{tip.body}</Text>
+    </Card>
+  )
+}
+
+export function TipList({ area, icon, tone }) {
+  const tips = useCatalog().tips.filter(tip => tip.area === area)
+
+  return (
+    <ScrollContent contentStyle={styles.list}>
+      {tips.map(tip => (
+        <TipCard key={tip.id} tip={tip} icon={icon} tone={tone} />
+      ))}
+      <HealthDisclaimer />
+    </ScrollContent>
+  )
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+  card: { gap: spacing.sm, padding: spacing.gutter },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  iconDisc: { padding: spacing.sm, borderRadius: radii.round, backgroundColor: colors.surfaceElevated },
+  title: { flex: 1 },
+})

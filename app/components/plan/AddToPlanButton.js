@@ -1,0 +1,3 @@
+export function AddToPlanButton() {
+  return null
+}

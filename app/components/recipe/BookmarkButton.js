@@ -1,0 +1,20 @@
+import { useBookmarks } from '../../hooks/useBookmarks'
+import * as colors from '../../style/colors'
+import { IconButton } from '../core/IconButton'
+
+export function BookmarkButton({ recipe }) {
+  const { isBookmarked, addBookmark, removeBookmark } = useBookmarks()
+
+  if (!isBookmarked(recipe)) {
+    return <IconButton icon='bookmark-outline' label='Add bookmark' onPress={() => addBookmark(recipe)} />
+  }
+  return (
+    <IconButton
+      icon='bookmark'
+      label='Remove bookmark'
+      accessibilityHint={recipe.name}
+      color={colors.accentStrong}
+      onPress={() => removeBookmark(recipe)}
+    />
+  )
+}

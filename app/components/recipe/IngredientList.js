@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native'
+import { StyleSheet, View } from 'react-native'
+import { formatIngredientRow } from '../../domain/quantity/formatIngredientRow'
+import { useCatalog } from '../../hooks/useCatalog'
+import { useSettings } from '../../hooks/useSettings'
+import * as colors from '../../style/colors'
+import * as sizes from '../../style/sizes'
+import * as spacing from '../../style/spacing'
+import { Icon } from '../core/Icon'
+import { RowGroup } from '../core/RowGroup'
+import { Section } from '../core/Section'
+import { Span, Text } from '../core/Text'
+import { Touchable } from '../core/Touchable'
+import { ServingsStepper } from './ServingsStepper'
+
+function IngredientRow({ amount, name, note, onPress }) {
+  const Container = onPress ? Touchable : View
+
+  return (
+    <Container style={styles.row} onPress={onPress}>
+      <Text isBold style={styles.amount}>
+        {amount}
+      </Text>
+      <Text style={styles.name}>
+        {name}
+        {Boolean(note) && <Span color={colors.textSecondary}>, {note}</Span>}
+      </Text>
+      {onPress && <Icon name='chevron-right' size={22} color={colors.textSecondary} />}
+    </Container>
+  )
+}
+
+export function IngredientList({ recipe, servings, onServingsChange }) {
+  const navigation = useNavigation()
+  const catalog = useCatalog()
+  const { settings } = useSettings()
+  const formatOptions = { catalog, unitSystem: settings.units, scaleFactor: servings / recipe.servings }
+
+  function getPressHandler({ ingredientId }) {
+    const hasDetailPage = catalog.ingredientsById.has(ingredientId)
+    return hasDetailPage ? () => navigation.navigate('IngredientDetail', { ingredientId }) : undefined
+  }
+
+  return (
+    <Section title='Ingredients' accessory={<ServingsStepper servings={servings} onChange={onServingsChange} />}>
+      <RowGroup>
+        {recipe.ingredients.map((row, rowIndex) => (
+          <IngredientRow key={rowIndex} {...formatIngredientRow(row, formatOptions)} onPress={getPressHandler(row)} />
+        ))}
+      </RowGroup>
+    </Section>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
+  },
+  amount: { minWidth: 74 },
+  name: { flex: 1 },
+})

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native'
+import * as radii from '../../style/radii'
+import * as spacing from '../../style/spacing'
+import { Text } from '../core/Text'
+import { Touchable } from '../core/Touchable'
+import { CatalogPhoto } from './CatalogPhoto'
+
+/** A list row with the photo of a catalog item at its side. accessory is a button after the row. */
+export function PhotoRow({ item, title, accessory, children, ...touchableProps }) {
+  return (
+    <View style={styles.row}>
+      <Touchable style={styles.content} {...touchableProps}>
+        <CatalogPhoto item={item} isThumbnail style={styles.photo} />
+        <View style={styles.text}>
+          <Text variant='heading' numberOfLines={3}>
+            {title}
+          </Text>
+          {children}
+        </View>
+      </Touchable>
+      {accessory}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  photo: { width: 112, height: 84, borderRadius: radii.container },
+  text: { flex: 1, gap: 2 },
+})

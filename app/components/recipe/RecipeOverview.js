@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native'
+import { memo } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { getTagNames, hasNutrition } from '../../domain/recipeLabels'
+import { formatMinutes } from '../../domain/text'
+import { useCatalog } from '../../hooks/useCatalog'
+import * as spacing from '../../style/spacing'
+import { Chip, ChipGroup } from '../core/Chip'
+import { Introduction } from '../core/Introduction'
+import { ExclusionBanner } from '../exclusions/ExclusionBanner'
+import { Cookware } from './Cookware'
+import { NutritionCard } from './NutritionCard'
+
+export const RecipeOverview = memo(function RecipeOverview({ recipe }) {
+  const navigation = useNavigation()
+  const catalog = useCatalog()
+  const appliances = recipe.applianceIds.flatMap(applianceId => catalog.appliancesById.get(applianceId) ?? [])
+  const origins = recipe.source === 'community' ? ['Community'] : getTagNames([recipe.cuisine], catalog)
+
+  return (
+    <View style={styles.overview}>
+      <Introduction
+        label={[...origins, ...getTagNames(recipe.courseTags, catalog)].join(' · ')}
+        title={recipe.name}
+        description={recipe.description}
+      />
+      <ExclusionBanner recipe={recipe} />
+      <ChipGroup>
+        <Chip icon='clock-outline' label={formatMinutes(recipe.timeMin)} />
+        {appliances.map(appliance => (
+          <Chip
+            key={appliance.id}
+            label={appliance.name}
+            trailingIcon='chevron-right'
+            onPress={() => navigation.navigate('ApplianceDetail', { applianceId: appliance.id })}
+          />
+        ))}
+      </ChipGroup>
+      {hasNutrition(recipe) && (
+        <NutritionCard
+          nutrition={recipe.nutritionPerServing}
+          basis='serving'
+          isApproximate={recipe.isNutritionApproximate}
+          dietNames={getTagNames(recipe.dietTags, catalog)}
+        />
+      )}
+      {recipe.cookware.length > 0 && <Cookware cookware={recipe.cookware} appliance={appliances[0]} />}
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  overview: { gap: spacing.gutter },
+})

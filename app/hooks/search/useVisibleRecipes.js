@@ -1,0 +1,3 @@
+export function useVisibleRecipes(recipes) {
+  return { recipes, hiddenCount: 0 }
+}

@@ -1,0 +1,3 @@
+export function CookWithScreen() {
+  return null
+}

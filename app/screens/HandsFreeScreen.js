@@ -1,0 +1,3 @@
+export function HandsFreeScreen() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function RecipeListScreen() {
+  return null
+}

@@ -1,0 +1,76 @@
+import { test as base, expect } from '@playwright/test'
+import { buildStorageRows } from '../../tests/support/storageRows'
+import { API_URL, PREVIEW_URL } from './addresses'
+
+const NOTCHED_PHONE_INSETS = { top: 47, bottom: 34 }
+const SMALL_PHONE_INSETS = { top: 20, bottom: 0 }
+
+export { expect }
+
+/** Playwright's test, failing on any uncaught error in the page. */
+export const test = base.extend({
+  page: async ({ page }, runTest) => {
+    const pageErrors = []
+    page.on('pageerror', error => pageErrors.push(error))
+    await runTest(page)
+    expect(pageErrors).toEqual([])
+  },
+})
+
+export async function emulateSafeArea(page) {
+  const insets = page.viewportSize().height > 700 ? NOTCHED_PHONE_INSETS : SMALL_PHONE_INSETS
+  const session = await page.context().newCDPSession(page)
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets })
+}
+
+/**
+ * Launches the app on Home. `page.reload()` restarts it and keeps its storage.
+ *
+ * @param {{ stored?: Record<string, any> }} [options] Values to store first, by collection name.
+ */
+export async function openApp(page, { stored = {} } = {}) {
+  await emulateSafeArea(page)
+  // Against `npm run dev`, an edit would otherwise reload the page in the middle of a test.
+  await page.routeWebSocket(/\/(hot|message)$/, () => {})
+  await page.addInitScript(rows => {
+    if (!sessionStorage.isSeeded) {
+      rows.forEach(([key, text]) => localStorage.setItem(key, text))
+      sessionStorage.isSeeded = true
+    }
+  }, buildStorageRows(stored))
+  await page.goto(PREVIEW_URL)
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible()
+}
+
+/** Cuts the app off from the API. The preview's own files stay reachable, as a phone's bundled files do. */
+export async function setAirplaneMode(page, isEnabled) {
+  function reportConnection(isOnline) {
+    Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true })
+    window.dispatchEvent(new Event(isOnline ? 'online' : 'offline'))
+  }
+
+  const apiPattern = `${API_URL}/**`
+  await (isEnabled ? page.route(apiPattern, route => route.abort()) : page.unroute(apiPattern))
+  await page.addInitScript(reportConnection, !isEnabled)
+  await page.evaluate(reportConnection, !isEnabled)
+}
+
+/** @param {string | RegExp} name A string must match the whole accessible name. */
+export function pressButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true }).click()
+}
+
+export function openTab(page, name) {
+  return page.getByRole('tab', { name }).click()
+}
+
+/** @returns A value for the bookmarks collection. */
+export function buildBookmarks(recipeIds) {
+  return recipeIds.map(recipeId => ({ recipeId, createdAt: '2027-01-08T18:00:00.000Z' }))
+}
+
+/** Goes from Home to the Recipe Detail of a bookmarked recipe. */
+export async function openBookmarkedRecipe(page, recipeName) {
+  await pressButton(page, 'Bookmarks')
+  await pressButton(page, new RegExp(`^${recipeName}`))
+}

@@ -1,0 +1,34 @@
+import { notifyManager } from '@tanstack/react-query'
+import { renderAsync } from '@testing-library/react-native'
+import { AppProviders } from '../../app/AppProviders'
+import { RootNavigator } from '../../app/navigation/RootNavigator'
+import { preloadDeviceData } from '../../app/store/preloadDeviceData'
+import { createTestServices } from './services'
+
+const TAB_NAMES = ['Home', 'Search', 'Planner', 'Shopping', 'More']
+
+// By default React Query notifies from a timeout, which would fire after act() has returned.
+notifyManager.setScheduler(notify => Promise.resolve().then(notify))
+
+function buildNavigationState(routeName, params) {
+  const state = { routes: [{ name: routeName, params }] }
+  return TAB_NAMES.includes(routeName) ? { routes: [{ name: 'Tabs', state }] } : state
+}
+
+/**
+ * Renders the whole app, opened on one screen.
+ *
+ * @param {string} routeName
+ * @param {{ params?: object, services?: object }} [options] Also takes the options of createTestServices.
+ */
+export async function renderApp(routeName, { params, ...options } = {}) {
+  const services = options.services ?? createTestServices(options)
+  await preloadDeviceData(services)
+
+  await renderAsync(
+    <AppProviders services={services} initialNavigationState={buildNavigationState(routeName, params)}>
+      <RootNavigator />
+    </AppProviders>,
+  )
+  return services
+}
