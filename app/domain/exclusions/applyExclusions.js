@@ -33,6 +33,7 @@ export function createExclusionMatcher(exclusions, catalog) {
 
   const isCoveredId = ingredientId => coveredIds.has(ingredientId)
   const isUnknownId = ingredientId => !catalog.ingredientsById.has(ingredientId)
+  const isRowExcluded = row => isRowCovered(row) || isRowUnverified(row)
 
   function isRowCovered({ ingredientId, matchedIngredientIds }) {
     return coveredIds.has(ingredientId) || Boolean(matchedIngredientIds?.some(isCoveredId))
@@ -52,11 +53,7 @@ export function createExclusionMatcher(exclusions, catalog) {
   }
 
   function isRecipeExcluded(recipe) {
-    return (
-      recipe.ingredients.some(isRowCovered) ||
-      recipe.ingredients.some(isRowUnverified) ||
-      findExcludedTagIds(recipe).length > 0
-    )
+    return recipe.ingredients.some(isRowExcluded) || tagIds.some(tagId => hasTag(recipe, tagId))
   }
 
   return { isRowCovered, isRowUnverified, findExcludedTagIds, isRecipeExcluded }

@@ -1,5 +1,4 @@
-import { applyExclusions } from '../exclusions/applyExclusions'
-import { matchesFilter } from './facets'
+import { createFilterPredicate } from './facets'
 import { findFoodNames, isWholeName, matchNames } from './matchNames'
 import { MatchQuality } from './matchWord'
 import { tokenizeQuery } from './query/tokenizeQuery'
@@ -41,13 +40,15 @@ export function applyNegations(searchIndex, recipes, negatedTexts) {
   const namesPerText = negatedTexts.map(text => findNegatedNames(searchIndex, text))
   const names = namesPerText.flat()
   const exclusions = names.filter(name => name.exclusion).map(name => name.exclusion)
-  const applianceFilters = names.filter(name => !name.exclusion).map(name => name.filter)
+  const appliancePredicates = names.filter(name => !name.exclusion).map(name => createFilterPredicate(name.filter))
+  const allowedRecipes = searchIndex.getRecipesAfterNegation(exclusions)
+  const remainingRecipes = appliancePredicates.reduce(
+    (remaining, usesAppliance) => remaining.filter(recipe => !usesAppliance(recipe)),
+    recipes,
+  )
 
   return {
-    recipes: applianceFilters.reduce(
-      (remaining, filter) => remaining.filter(recipe => !matchesFilter(recipe, filter)),
-      applyExclusions(recipes, exclusions, searchIndex.catalog).recipes,
-    ),
+    recipes: remainingRecipes.filter(recipe => allowedRecipes.has(recipe)),
     unknownNegations: negatedTexts.filter((_, index) => namesPerText[index].length === 0),
   }
 }

@@ -1,5 +1,7 @@
+import memoizeOne from 'memoize-one'
 import SearchableMap from 'minisearch/SearchableMap'
 import { getLineageIds, indexCatalog } from '../catalog'
+import { applyExclusions } from '../exclusions/applyExclusions'
 import { groupByKeys } from '../groupByKeys'
 import { memoizeByCatalog } from '../memoizeByCatalog'
 import { KEYWORDS } from './query/keywords'
@@ -54,6 +56,14 @@ function createVocabulary({ ingredients, tags, appliances }) {
   ]
 }
 
+/** Exclusions stay the same from one keystroke to the next, so the last result is kept, keyed by their content. */
+function createVisibleRecipesGetter(catalog) {
+  const getVisibleRecipes = memoizeOne(
+    exclusionsJson => new Set(applyExclusions(catalog.recipes, JSON.parse(exclusionsJson), catalog).recipes),
+  )
+  return exclusions => getVisibleRecipes(JSON.stringify(exclusions))
+}
+
 /**
  * Each distinct word enters MiniSearch's radix tree once, and each ingredient name is indexed once however many recipes
  * use it. Plain maps lead from a word to its names, and from an ingredient to its recipes.
@@ -74,6 +84,9 @@ export function createSearchIndex(rawCatalog) {
     vocabularyByWord,
     ingredientsByAncestorId: groupByKeys(catalog.ingredients, ({ id }) => getLineageIds(id, catalog.ingredientsById)),
     recipesByIngredientId: groupByKeys(catalog.recipes, recipe => recipe.ingredients.map(row => row.ingredientId)),
+    // One search applies two lists, the saved exclusions and the query's own, so each has its own cache.
+    getVisibleRecipes: createVisibleRecipesGetter(catalog),
+    getRecipesAfterNegation: createVisibleRecipesGetter(catalog),
   }
 }
 

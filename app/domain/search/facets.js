@@ -33,14 +33,6 @@ export function listMaxTimeOptions({ maxTime = [] }) {
   return [...new Set([...MAX_TIME_OPTIONS_MIN, ...maxTime])].sort((first, second) => first - second)
 }
 
-/**
- * @param {Recipe} recipe
- * @param {import('./filters').Filter} filter Of any facet but 'without'.
- */
-export function matchesFilter(recipe, { facet, value }) {
-  return createFacetPredicate(facet, [value])(recipe)
-}
-
 /** Diets combine with AND, and the values of any other facet with OR. */
 function createFacetPredicate(facet, values) {
   if (isLimitFacet(facet)) {
@@ -58,13 +50,26 @@ function createFacetPredicate(facet, values) {
 }
 
 /**
- * @param {Recipe[]} recipes
- * @param {import('./filters').Filters} filters Of any facet but 'without'.
+ * @param {import('./filters').Filter} filter Of any facet but 'without'.
+ * @returns {(recipe: Recipe) => boolean}
  */
-export function filterRecipes(recipes, filters) {
-  return Object.entries(filters)
-    .filter(([, values]) => values.length > 0)
-    .reduce((remaining, [facet, values]) => remaining.filter(createFacetPredicate(facet, values)), recipes)
+export function createFilterPredicate({ facet, value }) {
+  return createFacetPredicate(facet, [value])
+}
+
+/** A near miss fails exactly one facet, so another value of that facet would return it. */
+function partitionRecipes(recipes, filters) {
+  let matchingRecipes = recipes
+  const nearMissesByFacet = {}
+  for (const [facet, values] of Object.entries(filters).filter(([, { length }]) => length > 0)) {
+    const isMatch = createFacetPredicate(facet, values)
+    for (const [failedFacet, nearMisses] of Object.entries(nearMissesByFacet)) {
+      nearMissesByFacet[failedFacet] = nearMisses.filter(isMatch)
+    }
+    nearMissesByFacet[facet] = matchingRecipes.filter(recipe => !isMatch(recipe))
+    matchingRecipes = matchingRecipes.filter(isMatch)
+  }
+  return { matchingRecipes, nearMissesByFacet }
 }
 
 function countValues(recipes, getValues) {
@@ -77,20 +82,27 @@ function countValues(recipes, getValues) {
 }
 
 /**
- * A value's count is its result size with the other facets' filters applied; for a diet, with the selected diets too.
- *
  * @param {Recipe[]} recipes
  * @param {import('./filters').Filters} filters Of any facet but 'without'.
- * @returns {FacetCounts}
  */
-export function countFacetValues(recipes, filters) {
+export function countMatchingRecipes(recipes, filters) {
+  return partitionRecipes(recipes, filters).matchingRecipes.length
+}
+
+/**
+ * @param {Recipe[]} recipes
+ * @param {import('./filters').Filters} filters Of any facet but 'without'.
+ * @returns {{ recipes: Recipe[], facetCounts: FacetCounts }} A value's count is its result size with the other facets'
+ *   filters applied; for a diet, with the selected diets too.
+ */
+export function applyFilters(recipes, filters) {
+  const { matchingRecipes, nearMissesByFacet } = partitionRecipes(recipes, filters)
   const maxTimeOptions = listMaxTimeOptions(filters)
   const getMaxTimes = recipe => maxTimeOptions.filter(minutes => LIMIT_PREDICATES.maxTime(recipe, minutes))
 
-  return Object.fromEntries(
-    COUNTED_FACETS.map(facet => {
-      const otherFilters = facet === 'diet' ? filters : { ...filters, [facet]: [] }
-      return [facet, countValues(filterRecipes(recipes, otherFilters), VALUE_GETTERS[facet] ?? getMaxTimes)]
-    }),
-  )
+  const facetCountEntries = COUNTED_FACETS.map(facet => {
+    const nearMisses = facet === 'diet' ? [] : (nearMissesByFacet[facet] ?? [])
+    return [facet, countValues(matchingRecipes.concat(nearMisses), VALUE_GETTERS[facet] ?? getMaxTimes)]
+  })
+  return { recipes: matchingRecipes, facetCounts: Object.fromEntries(facetCountEntries) }
 }

@@ -1,4 +1,4 @@
-import { filterRecipes } from './facets'
+import { createFilterPredicate } from './facets'
 import { matchIngredients } from './matchIngredients'
 import { matchNames } from './matchNames'
 
@@ -43,8 +43,8 @@ function addTagMatches(matches, { catalog }, { tokens, names }) {
   }
   const match = { score: BASE_SCORES.tag }
   const filters = names.filter(name => name.filter && !name.isKeyword).map(name => name.filter)
-  for (const { facet, value } of filters) {
-    filterRecipes(catalog.recipes, { [facet]: [value] }).forEach(recipe => keepBestMatch(matches, recipe, match))
+  for (const filter of filters) {
+    catalog.recipes.filter(createFilterPredicate(filter)).forEach(recipe => keepBestMatch(matches, recipe, match))
   }
 }
 

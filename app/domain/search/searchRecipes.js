@@ -1,6 +1,5 @@
-import { applyExclusions } from '../exclusions/applyExclusions'
 import { applyNegations } from './applyNegations'
-import { countFacetValues, filterRecipes } from './facets'
+import { applyFilters, countMatchingRecipes } from './facets'
 import { addFilters } from './filters'
 import { matchTerm } from './matchTerm'
 import { parseQuery } from './query/parseQuery'
@@ -16,7 +15,7 @@ import { sortRecipes } from './sortRecipes'
  * @property {import('./sortRecipes').SortOrder} [sortOrder]
  *
  * @typedef {object} SearchResult
- * @property {import('../catalog').Recipe[]} recipes Empty when query is longer than MAX_QUERY_LENGTH.
+ * @property {import('../catalog').Recipe[]} recipes Empty when isQueryTooLong(query).
  * @property {import('./facets').FacetCounts} facetCounts
  * @property {number} hiddenCount How many more recipes the search would return without exclusions.
  * @property {string[]} unknownNegations Negated words that name nothing in the catalog.
@@ -41,13 +40,15 @@ export function searchRecipes(searchIndex, criteria = {}) {
     isQueryTooLong(query) ? [] : catalog.recipes,
   )
   const { recipes: candidates, unknownNegations } = applyNegations(searchIndex, matchingRecipes, without)
-  const visibleCandidates = applyExclusions(candidates, exclusions, catalog).recipes
-  const recipes = filterRecipes(visibleCandidates, facetFilters)
+  const visibleRecipes = searchIndex.getVisibleRecipes(exclusions)
+  const visibleCandidates = candidates.filter(recipe => visibleRecipes.has(recipe))
+  const hiddenCandidates = candidates.filter(recipe => !visibleRecipes.has(recipe))
+  const { recipes, facetCounts } = applyFilters(visibleCandidates, facetFilters)
 
   return {
     recipes: sortRecipes(recipes, sortOrder, termMatches),
-    facetCounts: countFacetValues(visibleCandidates, facetFilters),
-    hiddenCount: filterRecipes(candidates, facetFilters).length - recipes.length,
+    facetCounts,
+    hiddenCount: countMatchingRecipes(hiddenCandidates, facetFilters),
     unknownNegations,
     segments,
     termMatches,

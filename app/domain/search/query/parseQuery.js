@@ -1,4 +1,4 @@
-import { matchesFilter } from '../facets'
+import { createFilterPredicate } from '../facets'
 import { addFilters } from '../filters'
 import { getTokenQuality, matchNames } from '../matchNames'
 import { MatchQuality } from '../matchWord'
@@ -18,11 +18,11 @@ const CONNECTING_ROLES = ['conjunction', 'disjunction', 'preposition', 'stopWord
 function isPartOfRecipeName({ recipeNamesByWord }, filterSegment, segments) {
   const queryTokens = segments.flatMap(({ tokens }) => tokens)
   const termTokens = segments.filter(({ role }) => role === 'term').flatMap(({ tokens }) => tokens)
+  const filterPredicates = filterSegment.filters.map(createFilterPredicate)
 
   const isFullyTyped = ({ words }) => words.every(word => queryTokens.some(token => token.qualityByWord.has(word)))
   const isDroppedByFilter = ({ words, recipe }) =>
-    termTokens.every(token => getTokenQuality(token, words)) &&
-    !filterSegment.filters.some(filter => matchesFilter(recipe, filter))
+    termTokens.every(token => getTokenQuality(token, words)) && !filterPredicates.some(isMatch => isMatch(recipe))
 
   return [...matchNames(recipeNamesByWord, filterSegment.tokens)].some(
     ([name, quality]) => quality !== MatchQuality.PREFIX && (isFullyTyped(name) || isDroppedByFilter(name)),

@@ -9,7 +9,8 @@ import { splitWords } from '../words'
  * @property {Map<string, number>} qualityByWord The result of matchWord.
  */
 
-export const MAX_QUERY_LENGTH = 150
+const MAX_QUERY_LENGTH = 200
+export const MAX_QUERY_WORD_COUNT = 25
 
 const SHORTHAND_EXPANSIONS = [
   [/\bw\/o(ut)?\b/gi, 'without'],
@@ -27,7 +28,7 @@ const LIST_SEPARATOR = /[,;/\n]/
 const TYPED_WORD = /\d+(?:\.\d+)?|[\p{L}\p{M}'’]+/gu
 
 export function isQueryTooLong(query) {
-  return query.trim().length > MAX_QUERY_LENGTH
+  return query.trim().length > MAX_QUERY_LENGTH || splitWords(query).length > MAX_QUERY_WORD_COUNT
 }
 
 function expandShorthand(query) {
@@ -69,7 +70,7 @@ function joinCompounds(wordTree, tokens) {
 /**
  * @param {import('../createSearchIndex').SearchIndex} searchIndex
  * @param {string} query
- * @returns {Token[]} Empty when query is longer than MAX_QUERY_LENGTH.
+ * @returns {Token[]} Empty when isQueryTooLong(query).
  */
 export function tokenizeQuery({ wordTree }, query) {
   if (isQueryTooLong(query)) {
