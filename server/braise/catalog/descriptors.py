@@ -4,7 +4,8 @@ import string
 
 from braise.catalog.tokens import tokenize_name
 
-_PIECE_WORDS = "bunch chunk clove cube floret handful head leaf piece pinch ring slice sprig stalk strip wedge"
+# "cube" is omitted: a stock cube has other allergens than stock.
+_PIECE_WORDS = "bunch chunk clove floret handful head leaf piece pinch ring slice sprig stalk strip wedge"
 
 _NEUTRAL_WORDS = """
     a about an and as at extra for in into more needed optional or plus taste the to with

@@ -110,6 +110,7 @@ def test_keeps_the_allergens_of_every_named_ingredient(name, expected_allergens)
         ("½ lemon, juiced", False),
         ("satay beef", True),
         ("buttered noodles", True),
+        ("dashi cubes", True),
         ("beef 花生", True),
         ("beef \N{PEANUTS}", True),
         ("finely chopped", True),
