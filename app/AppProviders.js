@@ -5,7 +5,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { Portal, ThemeProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { AnnouncerProvider } from './components/cooking/AnnouncerProvider'
 import { ToastProvider } from './components/core/ToastProvider'
+import { TimerAlerts } from './components/timers/TimerAlerts'
 import { ServicesContext } from './context/ServicesContext'
 import { componentTheme, navigationTheme } from './style/themes'
 
@@ -13,9 +15,12 @@ import { componentTheme, navigationTheme } from './style/themes'
 function OverlayProviders({ children }) {
   return (
     <ToastProvider>
-      <Portal.Host>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-      </Portal.Host>
+      <AnnouncerProvider>
+        <TimerAlerts />
+        <Portal.Host>
+          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        </Portal.Host>
+      </AnnouncerProvider>
     </ToastProvider>
   )
 }

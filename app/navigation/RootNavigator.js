@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { LoadBoundary } from '../components/core/LoadBoundary'
+import { TimerBar } from '../components/timers/TimerBar'
 import { useLaunchTasks } from '../hooks/useLaunchTasks'
 import { ApplianceDetailScreen } from '../screens/ApplianceDetailScreen'
 import { AppliancesScreen } from '../screens/AppliancesScreen'
@@ -17,15 +18,23 @@ import { MainTabs } from './MainTabs'
 
 const Stack = createNativeStackNavigator()
 
+function renderScreenLayout({ route, children }) {
+  const hasOwnTimers = route.name === 'HandsFree'
+
+  return (
+    <>
+      {!hasOwnTimers && <TimerBar />}
+      <LoadBoundary exit='back'>{children}</LoadBoundary>
+    </>
+  )
+}
+
 export function RootNavigator() {
   useLaunchTasks()
 
   return (
     <LoadBoundary exit='none'>
-      <Stack.Navigator
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <LoadBoundary exit='back'>{children}</LoadBoundary>}
-      >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
         <Stack.Screen name='Tabs' component={MainTabs} />
         <Stack.Screen name='RecipeList' component={RecipeListScreen} />
         <Stack.Screen name='RecipeDetail' component={RecipeDetailScreen} />

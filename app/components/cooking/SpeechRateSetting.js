@@ -1,3 +1,40 @@
+import { useAnnouncer } from '../../context/AnnouncerContext'
+import { SPEECH_RATE_RANGE } from '../../domain/settings'
+import { useSettings } from '../../hooks/useSettings'
+import * as colors from '../../style/colors'
+import { Icon } from '../core/Icon'
+import { Row } from '../core/Row'
+import { RowGroup } from '../core/RowGroup'
+import { LabeledSection } from '../core/Section'
+import { StepperRow } from './StepperRow'
+
+const SAMPLE_TEXT = 'Sear the steak for 3 minutes, until well browned.'
+
 export function SpeechRateSetting() {
-  return null
+  const { settings, changeSettings } = useSettings()
+  const { announce, cancelAnnouncements } = useAnnouncer()
+
+  function playSample() {
+    cancelAnnouncements()
+    announce(SAMPLE_TEXT)
+  }
+
+  return (
+    <LabeledSection label='Reading aloud'>
+      <RowGroup>
+        <StepperRow
+          label='Speech rate'
+          value={settings.speechRate}
+          range={SPEECH_RATE_RANGE}
+          valueLabel={`${settings.speechRate}×`}
+          decrementLabel='Slower speech'
+          incrementLabel='Faster speech'
+          onChange={speechRate => changeSettings({ speechRate })}
+        />
+        <Row label='Play a sample' description='No sound? Check volume and silent mode.' onPress={playSample}>
+          <Icon name='play-circle' size={32} color={colors.accentStrong} />
+        </Row>
+      </RowGroup>
+    </LabeledSection>
+  )
 }

@@ -1,5 +1,7 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
+
 // Long enough for an overnight marinade, short enough that next week's cooking starts from step 1.
-const MAX_PROGRESS_AGE_MS = 48 * 3600 * 1000
+const MAX_PROGRESS_AGE_DAYS = 2
 
 /**
  * @typedef {object} CookingProgress
@@ -12,7 +14,7 @@ const MAX_PROGRESS_AGE_MS = 48 * 3600 * 1000
 
 /** @returns {CookingProgress[]} The entries that can be continued, newest first. */
 export function getRecentProgress(entries, nowMs) {
-  return entries.filter(entry => nowMs - entry.updatedAtMs < MAX_PROGRESS_AGE_MS)
+  return entries.filter(entry => differenceInCalendarDays(nowMs, entry.updatedAtMs) <= MAX_PROGRESS_AGE_DAYS)
 }
 
 export function removeProgress(entries, recipeId) {

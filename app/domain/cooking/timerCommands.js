@@ -1,5 +1,5 @@
-import { getPresetTimers, getRemainingSec, getTimerStatus, sortTimers } from './timers'
-import { formatSpokenDuration, formatTimerAlert, formatTimerName } from './timerText'
+import { getPresetTimers, getRemainingSec, getTimerStatus, isPresetIdle, sortTimers } from './timers'
+import { describeTimer, formatSpokenDuration, formatTimerName } from './timerText'
 
 const NO_TIMER_RESULT = { targets: [], reply: 'No timer is running.' }
 
@@ -21,25 +21,17 @@ function resolveStart(preset) {
   }
 }
 
-function describeTimers(timers, nowMs) {
-  const descriptions = sortTimers(timers).map(timer => {
-    const remainingSec = getRemainingSec(timer, nowMs)
-    const pauseNote = timer.pausedAtMs === null ? '' : ', paused'
-    return remainingSec === 0
-      ? formatTimerAlert(timer)
-      : `${formatTimerName(timer)} timer: ${formatSpokenDuration(remainingSec)} left${pauseNote}.`
-  })
+function resolveTimeLeft({ timers, nowMs }) {
+  const descriptions = sortTimers(timers).map(timer => describeTimer(timer, getRemainingSec(timer, nowMs)))
   return timers.length === 0 ? NO_TIMER_RESULT : { targets: [], reply: descriptions.join(' ') }
 }
 
 /** Starts the durations of a step in turn, and never resets one that still has time left. */
 function resolveStartTimer({ timers, presets, lastPresetId, nowMs }) {
-  const activeTimers = getPresetTimers(timers, presets).filter(timer => getTimerStatus(timer, nowMs) !== 'expired')
   const nextIndex = presets.findIndex(preset => preset.id === lastPresetId) + 1
-  const idlePreset = [...presets.slice(nextIndex), ...presets].find(
-    preset => !activeTimers.some(timer => timer.id === preset.id),
-  )
-  return !idlePreset && activeTimers.length > 0 ? describeTimers(activeTimers, nowMs) : resolveStart(idlePreset)
+  const idlePreset = [...presets.slice(nextIndex), ...presets].find(preset => isPresetIdle(timers, preset, nowMs))
+  const areAllStarted = presets.length > 0 && !idlePreset
+  return areAllStarted ? resolveTimeLeft({ timers: getPresetTimers(timers, presets), nowMs }) : resolveStart(idlePreset)
 }
 
 /** Applies to the expired timers; otherwise to the current step's newest timer; otherwise to the only timer. */
@@ -65,7 +57,11 @@ const RESOLVER_BY_COMMAND = {
     resolveStart(presets.find(({ id }) => id === lastPresetId) ?? presets[0]),
   stopTimer: context => resolveChange(context, 'stopped'),
   extendTimer: context => resolveChange(context, 'has one more minute'),
-  timeLeft: ({ timers, nowMs }) => describeTimers(timers, nowMs),
+  timeLeft: resolveTimeLeft,
+}
+
+export function isTimerCommand(command) {
+  return command in RESOLVER_BY_COMMAND
 }
 
 /**

@@ -33,6 +33,20 @@ export function formatTimerAlert(timer) {
   return `${formatTimerName(timer)} timer for ${timer.recipeName} is done.`
 }
 
+/** @returns {string} For example "Simmer timer: 2 minutes left." */
+export function describeTimer(timer, remainingSec) {
+  if (remainingSec === 0) {
+    return formatTimerAlert(timer)
+  }
+  const pauseNote = timer.pausedAtMs === null ? '' : ', paused'
+  return `${formatTimerName(timer)} timer: ${formatSpokenDuration(remainingSec)} left${pauseNote}.`
+}
+
+/** @returns {string} For example, with formatClock, "Start 2:00 simmer timer". */
+export function formatStartLabel({ durationSec, verb }, formatDuration) {
+  return `Start ${formatDuration(durationSec)} ${verb ? `${verb} timer` : 'timer'}`
+}
+
 /** @returns {{ id: string, title: string, body: string, deadlineMs: number }[]} One for each timer that is not paused. */
 export function buildTimerNotifications(timers) {
   return timers

@@ -55,6 +55,11 @@ export function getPresetTimers(timers, presets) {
   return timers.filter(timer => presets.some(preset => preset.id === timer.id))
 }
 
+/** @returns {boolean} Whether preset has no timer with time left. */
+export function isPresetIdle(timers, preset, nowMs) {
+  return getPresetTimers(timers, [preset]).every(timer => getTimerStatus(timer, nowMs) === 'expired')
+}
+
 /** @returns {number[]} The delay in milliseconds until each alert that is still due. */
 export function getAlertDelays(deadlineMs, nowMs) {
   return ALERT_OFFSETS_MS.map(offsetMs => deadlineMs + offsetMs - nowMs).filter(delayMs => delayMs >= 0)
@@ -62,8 +67,11 @@ export function getAlertDelays(deadlineMs, nowMs) {
 
 /** Replaces an earlier run of preset. */
 export function startTimer(timers, preset, nowMs) {
-  const timer = { ...preset, deadlineMs: nowMs + preset.durationSec * 1000, pausedAtMs: null }
-  return [...stopTimer(timers, preset), timer]
+  return insertTimer(timers, { ...preset, deadlineMs: nowMs + preset.durationSec * 1000, pausedAtMs: null })
+}
+
+export function insertTimer(timers, timer) {
+  return [...stopTimer(timers, timer), timer]
 }
 
 export function stopTimer(timers, { id }) {

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from 'zod'
 
 export const timersCollection = {
   name: 'timers',
@@ -9,10 +9,10 @@ export const timersCollection = {
       recipeId: z.string(),
       recipeName: z.string(),
       stepIndex: z.int(),
-      verb: z.nullable(z.string()),
+      verb: z.string().nullable(),
       durationSec: z.int(),
       deadlineMs: z.number(),
-      pausedAtMs: z.nullable(z.number()),
+      pausedAtMs: z.number().nullable(),
     }),
   ),
   defaultValue: [],

@@ -129,5 +129,7 @@ test('describes ingredients in a sentence', () => {
     { amount: '', name: 'flank steak' },
   ]
 
-  expect(describeIngredients(ingredients)).toBe('You need 6 cloves of garlic, 2 onions and the flank steak.')
+  expect(describeIngredients(ingredients, catalog.units)).toBe(
+    'You need 6 cloves of garlic, 2 onions and the flank steak.',
+  )
 })

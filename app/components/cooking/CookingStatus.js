@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native'
+import * as colors from '../../style/colors'
+import * as sizes from '../../style/sizes'
+import * as spacing from '../../style/spacing'
+import { Icon } from '../core/Icon'
+import { Text } from '../core/Text'
+import { Touchable } from '../core/Touchable'
+
+function getPlaybackMessage({ playback, step, countdownSec, hasRunningTimer, isWaitingForTimer, isFinished }) {
+  if (playback.isPaused && !isFinished) {
+    return 'Paused'
+  }
+  if (hasRunningTimer && step.overlapsNextStep) {
+    return 'Do the next step while you wait'
+  }
+  if (isWaitingForTimer) {
+    return 'Next step when the timer ends'
+  }
+  return countdownSec > 0 ? `Next step in ${countdownSec} s` : null
+}
+
+function getVoiceHint({ voice, playback, step, isFinished }) {
+  if (!voice.isEnabled) {
+    return voice.canEnable ? 'Turn on voice commands' : 'Voice commands unavailable'
+  }
+  if (!voice.isListening) {
+    return 'Listens when the reading ends'
+  }
+  if (isFinished) {
+    return 'Say “back” for the last step'
+  }
+  if (playback.isPaused) {
+    return 'Say “resume” to go on'
+  }
+  return `Say “next”, “back”, “repeat” or “${step.timerPresets.length > 0 ? 'start timer' : 'ingredients'}”`
+}
+
+/** What happens next, and what the cook can say. It opens the options. */
+export function CookingStatus({ session, onPress }) {
+  const playbackMessage = getPlaybackMessage(session)
+  const microphoneIcon = session.voice.isListening
+    ? { name: 'microphone', color: colors.darkAccent }
+    : { name: 'microphone-off', color: colors.darkTextSecondary }
+
+  return (
+    <Touchable style={styles.status} onPress={onPress}>
+      {playbackMessage && (
+        <Text isBold isCentered color={colors.darkAccent} maxFontSizeMultiplier={1.3}>
+          {playbackMessage}
+        </Text>
+      )}
+      <View style={styles.hint}>
+        <Icon size={17} {...microphoneIcon} />
+        <Text variant='caption' color={colors.darkTextSecondary} maxFontSizeMultiplier={1.3} style={styles.hintText}>
+          {getVoiceHint(session)}
+        </Text>
+      </View>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  status: { minHeight: sizes.touchTarget + spacing.sm, justifyContent: 'center', padding: spacing.xs },
+  hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  hintText: { flexShrink: 1 },
+})

@@ -1,0 +1,29 @@
+import { useState } from 'react'
+import { resolveTimerCommand } from '../../domain/cooking/timerCommands'
+import { getPresetTimers, getTimerStatus } from '../../domain/cooking/timers'
+import { useClockValue } from '../timers/useClockValue'
+import { useTimers } from '../timers/useTimers'
+
+/** @param {import('../../domain/cooking/timers').TimerPreset[]} presets Those of the current step. */
+export function useStepTimers(presets) {
+  const { timers, startTimer, stopTimer, extendTimer } = useTimers()
+  const [lastPresetId, setLastPresetId] = useState(null)
+  const hasRunningTimer = useClockValue(nowMs =>
+    getPresetTimers(timers, presets).some(timer => getTimerStatus(timer, nowMs) === 'running'),
+  )
+
+  function startPreset(preset) {
+    setLastPresetId(preset.id)
+    startTimer(preset)
+  }
+
+  /** @returns {string} The reply to speak. */
+  function runTimerCommand(command) {
+    const actionByCommand = { startTimer: startPreset, restartTimer: startPreset, stopTimer, extendTimer }
+    const { targets, reply } = resolveTimerCommand(command, { timers, presets, lastPresetId, nowMs: Date.now() })
+    targets.forEach(target => actionByCommand[command](target))
+    return reply
+  }
+
+  return { hasRunningTimer, startPreset, runTimerCommand }
+}

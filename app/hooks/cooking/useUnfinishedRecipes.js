@@ -1,0 +1,27 @@
+import { parseISO } from 'date-fns/parseISO'
+import { useToast } from '../../context/ToastContext'
+import { canContinue, getRecentProgress, removeProgress, saveProgress } from '../../domain/cooking/progress'
+import { cookingProgressCollection } from '../../store/collections/cookingProgress'
+import { useCollection } from '../useCollection'
+import { useRecipeLookup } from '../useRecipeLookup'
+import { useToday } from '../useToday'
+
+export function useUnfinishedRecipes() {
+  const [entries, updateEntries] = useCollection(cookingProgressCollection)
+  const findRecipe = useRecipeLookup()
+  const showToast = useToast()
+  const todayMs = parseISO(useToday()).getTime()
+
+  const unfinishedRecipes = getRecentProgress(entries, todayMs)
+    .map(progress => ({ progress, recipe: findRecipe(progress.recipeId) }))
+    .filter(({ progress, recipe }) => canContinue(progress, recipe))
+
+  async function discardProgress(progress) {
+    const restoreProgress = () => updateEntries(stored => saveProgress(stored, progress, Date.now()))
+    if (await updateEntries(stored => removeProgress(stored, progress.recipeId))) {
+      showToast('Progress cleared', { label: 'Undo', onPress: restoreProgress })
+    }
+  }
+
+  return { unfinishedRecipes, discardProgress }
+}

@@ -1,0 +1,41 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query'
+import { useAnnouncer } from '../../context/AnnouncerContext'
+import { useServices } from '../../context/ServicesContext'
+import { useSettings } from '../useSettings'
+
+const STATUS_QUERY_KEY = ['recognitionStatus']
+
+/** The voice commands setting, and whether the phone can honor it. The status is read again on each return to the app. */
+export function useVoiceSetting() {
+  const { notifications, speechRecognition } = useServices().adapters
+  const { isScreenReaderEnabled } = useAnnouncer()
+  const { settings, changeSettings } = useSettings()
+  const queryClient = useQueryClient()
+  const { data: recognitionStatus, refetch } = useQuery({
+    queryKey: STATUS_QUERY_KEY,
+    queryFn: () => speechRecognition.getStatus().catch(() => 'unsupported'),
+    networkMode: 'always',
+  })
+
+  // The app cannot tell when a screen reader is speaking, so the microphone would hear it read "Next".
+  const status = isScreenReaderEnabled ? 'screenReaderEnabled' : recognitionStatus
+
+  async function enableVoiceCommands() {
+    if (status === 'ready' || (await speechRecognition.requestPermission())) {
+      await changeSettings({ voiceCommands: true })
+      // Otherwise the first "start timer" would open a prompt that needs a touch.
+      await notifications.requestPermission()
+    }
+    await refetch()
+  }
+
+  return {
+    status,
+    isEnabled: settings.voiceCommands && status === 'ready',
+    canEnable: status === 'ready' || status === 'permissionNeeded',
+    setEnabled: isEnabled => (isEnabled ? enableVoiceCommands() : changeSettings({ voiceCommands: false })),
+    reportFailure: failureStatus => queryClient.setQueryData(STATUS_QUERY_KEY, failureStatus),
+    downloadModel: () => speechRecognition.downloadModel().then(() => refetch()),
+    openSettings: speechRecognition.openSettings,
+  }
+}

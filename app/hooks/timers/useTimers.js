@@ -1,0 +1,49 @@
+import { useServices } from '../../context/ServicesContext'
+import { useToast } from '../../context/ToastContext'
+import * as timerRules from '../../domain/cooking/timers'
+import { timersCollection } from '../../store/collections/timers'
+import { useCollectionUpdate } from '../useCollection'
+import { useOptionalCollection } from '../useOptionalCollection'
+import { useRequestNotificationPermission } from './useNotificationPermission'
+
+/** The timers of every recipe, oldest first. */
+export function useTimers() {
+  const { haptics } = useServices().adapters
+  const timers = useOptionalCollection(timersCollection) ?? timersCollection.defaultValue
+  const updateTimers = useCollectionUpdate(timersCollection)
+  const requestNotificationPermission = useRequestNotificationPermission()
+  const showToast = useToast()
+
+  const applyRule = (rule, timer) => updateTimers(stored => rule(stored, timer, Date.now()))
+
+  async function startTimer(preset) {
+    if (await applyRule(timerRules.startTimer, preset)) {
+      haptics.signalSuccess()
+      await requestNotificationPermission()
+    }
+  }
+
+  /** A stray tap must not reset a timer that has been running for hours. */
+  function startIdleTimer(preset) {
+    return timerRules.isPresetIdle(timers, preset, Date.now())
+      ? startTimer(preset)
+      : showToast('That timer is already set')
+  }
+
+  async function stopTimerWithUndo(timer) {
+    if (await applyRule(timerRules.stopTimer, timer)) {
+      showToast('Timer canceled', { label: 'Undo', onPress: () => applyRule(timerRules.insertTimer, timer) })
+    }
+  }
+
+  return {
+    timers,
+    startTimer,
+    startIdleTimer,
+    stopTimerWithUndo,
+    stopTimer: timer => applyRule(timerRules.stopTimer, timer),
+    pauseTimer: timer => applyRule(timerRules.pauseTimer, timer),
+    resumeTimer: timer => applyRule(timerRules.resumeTimer, timer),
+    extendTimer: timer => applyRule(timerRules.extendTimer, timer),
+  }
+}
