@@ -14,11 +14,12 @@
   pluralName: burger buns
   aliases: [hamburger bun, sesame bun, sesame seed bun, sesame burger bun, bun, bap]
   componentIds: [bread, sesame-seeds]
+  allergens: [soy]
   ndbNumber: '18350'
   nutritionPer100g: { kcal: 279, proteinG: 9.77, fatG: 3.91, carbsG: 50.12, fiberG: 1.8, sodiumMg: 494 }
   gramsPerUnit: { whole: 44 }
   tips:
-    - Burger buns often carry sesame, and brioche kinds add milk and egg. Whole wheat ones offer more fiber.
+    - Burger buns often contain sesame and soy, and brioche kinds add milk and egg. Whole wheat ones offer more fiber.
 
 - id: hoagie-roll
   name: hoagie roll
@@ -88,4 +89,4 @@
   nutritionPer100g: { kcal: 395, proteinG: 13.35, fatG: 5.3, carbsG: 71.98, fiberG: 4.5, sodiumMg: 732 }
   gramsPerUnit: { cup: 108 }
   tips:
-    - Plain breadcrumbs are already salted, and seasoned ones more so. Rolled oats bind ground meat with almost no sodium.
+    - Plain breadcrumbs are already salted, and seasoned ones more so. Some brands add milk, soy or sesame, so check the label.

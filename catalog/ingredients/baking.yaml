@@ -35,6 +35,7 @@
   name: baking powder
   pluralName: baking powder
   aliases: []
+  componentIds: [cornstarch]
   ndbNumber: '18369'
   nutritionPer100g: { kcal: 53, proteinG: 0, fatG: 0, carbsG: 27.7, fiberG: 0.2, sodiumMg: 10600 }
   gramsPerUnit: { tsp: 4.6, pinch: 0.29 }
@@ -77,6 +78,7 @@
   pluralName: powdered sugar
   aliases: [icing sugar, confectioners' sugar]
   parentId: sugar
+  componentIds: [cornstarch]
   ndbNumber: '19336'
   nutritionPer100g: { kcal: 389, proteinG: 0, fatG: 0, carbsG: 99.77, fiberG: 0, sodiumMg: 2 }
   gramsPerUnit: { tsp: 2.5, tbsp: 8, cup: 120 }

@@ -1,7 +1,7 @@
 - id: stock
   name: stock
   pluralName: stock
-  aliases: [broth, bouillon]
+  aliases: [broth]
   componentIds: [onion, celery]
   isMeatOrFish: true
   ndbNumber: '06008'
@@ -14,7 +14,7 @@
 - id: beef-stock
   name: beef stock
   pluralName: beef stock
-  aliases: [beef broth, beef bouillon, bone broth]
+  aliases: [beef broth, bone broth]
   parentId: stock
   componentIds: [beef]
   ndbNumber: '06008'
@@ -26,7 +26,7 @@
 - id: chicken-stock
   name: chicken stock
   pluralName: chicken stock
-  aliases: [chicken broth, chicken bouillon]
+  aliases: [chicken broth]
   parentId: stock
   componentIds: [chicken]
   ndbNumber: '06194'
@@ -34,6 +34,30 @@
   gramsPerUnit: { cup: 249 }
   tips:
     - Chicken stock is very low in calories. Making your own is the surest way to control its salt.
+
+- id: beef-bouillon-cube
+  name: beef bouillon cube
+  pluralName: beef bouillon cubes
+  aliases: [beef bouillon, beef stock cube]
+  componentIds: [beef-stock]
+  allergens: [gluten, soy]
+  ndbNumber: '06076'
+  nutritionPer100g: { kcal: 170, proteinG: 17.3, fatG: 4, carbsG: 16.1, fiberG: 0, sodiumMg: 24000 }
+  gramsPerUnit: { whole: 3.6 }
+  tips:
+    - One small beef bouillon cube has over 850 mg of sodium. Many brands contain wheat and soy, and a few add milk.
+
+- id: chicken-bouillon-cube
+  name: chicken bouillon cube
+  pluralName: chicken bouillon cubes
+  aliases: [chicken bouillon, chicken stock cube]
+  componentIds: [chicken-stock]
+  allergens: [gluten, soy]
+  ndbNumber: '06081'
+  nutritionPer100g: { kcal: 198, proteinG: 14.6, fatG: 4.7, carbsG: 23.5, fiberG: 0, sodiumMg: 24000 }
+  gramsPerUnit: { whole: 4.8 }
+  tips:
+    - A chicken bouillon cube is more than half salt, so let it replace the salt in a dish. Check the label for wheat, soy and milk.
 
 - id: vegetable-stock
   name: vegetable stock

@@ -65,7 +65,7 @@
 - id: tagliatelle
   name: tagliatelle
   pluralName: tagliatelle
-  aliases: [egg tagliatelle, fettuccine, pappardelle, egg pasta]
+  aliases: [egg tagliatelle, fettuccine, pappardelle, egg pasta, fresh pasta]
   parentId: pasta
   componentIds: [egg]
   ndbNumber: '20109'
@@ -80,6 +80,7 @@
   isPluralByMeasure: true
   aliases: [lasagne sheet, lasagna noodles, pasta sheets]
   parentId: pasta
+  componentIds: [egg]
   ndbNumber: '20120'
   nutritionPer100g: { kcal: 371, proteinG: 13.04, fatG: 1.51, carbsG: 74.67, fiberG: 3.2, sodiumMg: 6 }
   gramsPerUnit: { sheet: 19.1, whole: 19.1 }
@@ -134,7 +135,7 @@
   name: couscous
   pluralName: couscous
   aliases: []
-  allergens: [gluten]
+  componentIds: [flour]
   ndbNumber: '20028'
   nutritionPer100g: { kcal: 376, proteinG: 12.76, fatG: 0.64, carbsG: 77.43, fiberG: 5, sodiumMg: 10 }
   gramsPerUnit: { cup: 173 }

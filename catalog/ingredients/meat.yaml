@@ -152,10 +152,10 @@
   isPluralByMeasure: true
   aliases: [short rib, beef ribs, Jacob's ladder, flanken]
   parentId: beef
-  ndbNumber: '13147'
-  nutritionPer100g: { kcal: 388, proteinG: 14.4, fatG: 36.23, carbsG: 0, fiberG: 0, sodiumMg: 49 }
+  ndbNumber: '23128'
+  nutritionPer100g: { kcal: 235, proteinG: 17.48, fatG: 18.33, carbsG: 0, fiberG: 0, sodiumMg: 78 }
   tips:
-    - Beef short ribs are among the fattiest cuts. Skim the braising liquid well and keep them for an occasional meal.
+    - Trimmed beef short ribs have about 18 g of fat per 100 g, and untrimmed ones up to twice that. Skim the braising liquid well.
 
 - id: top-round
   name: top round

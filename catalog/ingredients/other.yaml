@@ -14,6 +14,7 @@
   pluralName: dried corn husks
   isPluralByMeasure: true
   aliases: [corn husk, tamale wrappers, hojas]
+  componentIds: [corn]
   # Inedible, so the USDA row for water supplies the zero values.
   ndbNumber: '14411'
   isApproximate: true

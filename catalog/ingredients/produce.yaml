@@ -369,6 +369,7 @@
   name: daikon
   pluralName: daikon
   aliases: [mooli, daikon radish, white radish, labanos]
+  componentIds: [radish]
   ndbNumber: '11430'
   nutritionPer100g: { kcal: 18, proteinG: 0.6, fatG: 0.1, carbsG: 4.1, fiberG: 1.6, sodiumMg: 21 }
   gramsPerUnit: { whole: 338 }

@@ -361,6 +361,7 @@
   pluralName: cider vinegar
   aliases: [apple cider vinegar]
   parentId: vinegar
+  componentIds: [apple]
   ndbNumber: '02048'
   nutritionPer100g: { kcal: 21, proteinG: 0, fatG: 0, carbsG: 0.93, fiberG: 0, sodiumMg: 5 }
   gramsPerUnit: { tsp: 5, tbsp: 14.9, cup: 239 }

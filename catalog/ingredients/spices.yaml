@@ -63,6 +63,7 @@
   name: white pepper
   pluralName: white pepper
   aliases: [ground white pepper]
+  componentIds: [black-pepper]
   ndbNumber: '02032'
   nutritionPer100g: { kcal: 296, proteinG: 10.4, fatG: 2.12, carbsG: 68.61, fiberG: 26.2, sodiumMg: 5 }
   gramsPerUnit: { tsp: 2.4, tbsp: 7.1, pinch: 0.15 }

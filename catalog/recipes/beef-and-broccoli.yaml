@@ -26,9 +26,9 @@ ingredients:
   - { ingredientId: ginger, quantity: 1, unit: tbsp, note: grated }
   - { ingredientId: sesame-seeds, quantity: 2, unit: tsp, note: toasted }
 steps:
-  - Mix the flank steak with the baking soda, half the soy sauce and half the cornstarch. Marinate for 15 minutes.
-  - Meanwhile, stir the oyster sauce, beef stock, brown sugar and sesame oil with the rest of the soy sauce and cornstarch until smooth.
+  - Mix the flank steak with the baking soda, half the soy sauce and half the cornstarch. Marinate for 15 minutes while you make the sauce.
+  - Stir the oyster sauce, beef stock, brown sugar and sesame oil with the rest of the soy sauce and cornstarch until smooth.
   - Bring the water to a boil in a wok. Add the broccoli, cover and cook for 2 to 3 minutes, until bright green. Drain it and dry the wok.
-  - Heat the vegetable oil on high until it shimmers. Sear the steak in two batches, 2 to 3 minutes each, until browned and at least 63 °C. Rest it on a plate for 3 minutes.
+  - Heat the vegetable oil on high until it shimmers. Sear the steak in two batches, 2 to 3 minutes each, until browned and at least 63 °C. Turn off the heat and rest the steak on a plate for 3 minutes.
   - Stir-fry the garlic and ginger on medium for 30 seconds, until fragrant. Stir the oyster sauce mixture, pour it in and boil for 1 minute, until thick.
   - Return the steak and broccoli and toss for 1 minute, until coated and hot. Sprinkle with the sesame seeds and serve, with rice if you like.

@@ -1,9 +1,9 @@
 name: Beef Bourguignon
 aliases: [Boeuf Bourguignon, Beef Burgundy]
-description: Burgundy's great stew braises beef in red wine and finishes it with bacon, buttery mushrooms and pearl onions.
+description: Burgundy's great stew braises beef and bacon in red wine and finishes them with buttery mushrooms and pearl onions.
 cuisine: french
 servings: 6
-timeMin: 225
+timeMin: 240
 cookware: [6 l Dutch oven, 30 cm skillet]
 applianceIds: [dutch-oven, oven, skillet]
 tasteTags: [savory]
@@ -37,6 +37,6 @@ steps:
   - Stir in the red wine, scraping the base. Boil for 8 minutes, until reduced by about a third.
   - Return the beef and bacon and add the beef stock, thyme and bay leaves. Bring to a simmer, cover and braise in the oven for 1 hour 30 minutes.
   - Stir in the carrots. Cover and braise for 1 hour, until a fork slides easily into the beef.
-  - Near the end, melt the butter in a skillet on medium. Fry the pearl onions and button mushrooms for 15 minutes, until browned and tender.
+  - Take the pot out and leave it covered. Melt the butter in a skillet on medium. Fry the pearl onions and button mushrooms for 15 minutes, until browned and tender.
   - Skim the stew and remove the thyme stems and bay leaves. Add the pearl onions and mushrooms and simmer uncovered for 10 minutes, until the sauce coats a spoon.
   - Scatter with the parsley. Serve with crusty bread or boiled potatoes if you like.

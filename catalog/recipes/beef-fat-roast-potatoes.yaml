@@ -4,7 +4,7 @@ description: Roughened potatoes roast in sizzling beef fat and rosemary until th
 cuisine: british
 servings: 6
 timeMin: 90
-cookware: [35 × 25 cm enameled metal baking dish, 4 l saucepan]
+cookware: [40 × 30 cm enameled metal baking dish, 4 l saucepan]
 applianceIds: [oven, baking-dish, saucepan]
 tasteTags: [savory, salty]
 courseTags: [side]
@@ -26,9 +26,9 @@ ingredients:
   - { ingredientId: flaky-salt, quantity: 0.5, unit: tsp }
 steps:
   - Heat the oven to 220 °C. Cover the potatoes with cold water in a saucepan, add the salt and bring to a boil.
-  - Simmer for 8 to 10 minutes, until the edges are soft but the centers are still firm.
-  - Meanwhile, put the beef fat in a metal baking dish and heat it in the oven for 8 minutes, until it shimmers.
+  - Once the water boils, put the beef fat in a metal baking dish and set it in the oven to heat.
+  - Simmer the potatoes for 8 to 10 minutes, until the edges are soft but the centers are still firm.
   - Drain the potatoes and let them steam dry for 3 minutes. Shake them in the saucepan until the edges look fluffy.
-  - Carefully spoon them into the hot fat, turn to coat and space them apart. Roast for 30 minutes, until golden underneath.
+  - When the fat shimmers, carefully spoon in the potatoes, turn to coat and space them apart. Roast for 30 minutes, until golden underneath.
   - Turn the potatoes and add the rosemary. Roast for 20 to 25 minutes, until deep golden and crunchy all over.
   - Spoon off any pooled fat. Sprinkle with the black pepper and flaky salt and serve at once.

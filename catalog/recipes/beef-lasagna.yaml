@@ -4,7 +4,7 @@ description: Layers of slow-simmered meat sauce, béchamel and pasta bake under 
 cuisine: italian
 servings: 8
 timeMin: 165
-cookware: [33 × 23 cm deep baking dish, 5 l Dutch oven, 2 l saucepan]
+cookware: [deep 33 × 23 cm baking dish, 5 l Dutch oven, 2 l saucepan]
 applianceIds: [oven, baking-dish, dutch-oven, saucepan]
 tasteTags: [savory]
 courseTags: [main]
@@ -34,10 +34,10 @@ ingredients:
 steps:
   - Heat the oil in a Dutch oven on medium. Cook the onion, carrot and celery for 8 minutes, until soft.
   - Add the lean ground beef, garlic, black pepper and two thirds of the salt. Cook on medium-high for 8 minutes, breaking it up, until browned and 71 °C.
-  - Stir in the tomato paste, canned tomatoes and water. Simmer on low with the lid ajar for 45 minutes, until rich but still loose.
-  - Meanwhile, melt the butter in a saucepan on medium. Stir in the flour and cook for 2 minutes, until foamy but pale.
-  - Gradually whisk in the milk, nutmeg and the rest of the salt. Keep whisking for 8 to 10 minutes, until this béchamel coats a spoon. Heat the oven to 190 °C.
-  - Spread a little meat sauce in a baking dish. Layer lasagna sheets, meat sauce, béchamel and Parmesan until all are used, ending with béchamel.
+  - Stir in the tomato paste, canned tomatoes and water. Simmer on low with the lid ajar for 45 minutes, until rich but still loose. While it simmers, make the béchamel.
+  - Melt the butter in a saucepan on medium. Stir in the flour and cook for 2 minutes, until foamy but pale.
+  - Gradually whisk in the milk, nutmeg and the rest of the salt. Keep whisking for 8 to 10 minutes, until it coats a spoon. Heat the oven to 190 °C.
+  - Spread a little meat sauce in a baking dish. Build five layers, each of lasagna sheets, then meat sauce, béchamel and Parmesan. Coat the sheets right to their edges, or they will stay hard.
   - Top with the mozzarella and tent with foil. Bake for 25 minutes, until the edges begin to bubble.
   - Uncover and bake for 20 to 25 minutes, until browned and a knife slides easily through the center.
   - Rest for 20 minutes, so the layers hold when cut. Finish with the parsley and basil.

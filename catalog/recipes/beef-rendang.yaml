@@ -1,5 +1,5 @@
 name: Beef Rendang
-aliases: [Rendang Daging, Rendang Sapi]
+aliases: [Rendang Daging, Rendang Sapi, Dry Coconut Curry]
 description: Beef simmers in coconut milk and pounded spices until the liquid is gone and every piece wears a dark, fragrant coat.
 cuisine: indonesian
 servings: 6

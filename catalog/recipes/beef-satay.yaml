@@ -1,10 +1,11 @@
 name: Beef Satay
-aliases: [Sate Sapi, Sate Daging]
+aliases: [Sate Sapi, Sate Daging, Satay Skewers]
 description: Skewers of lemongrass-marinated sirloin caramelize on the grill and come with a warm coconut and peanut dip.
 cuisine: indonesian
 servings: 6
 timeMin: 105
-cookware: [57 cm charcoal or gas grill, 20 cm bamboo skewers, 1 l saucepan, small food processor]
+cookware:
+  [57 cm charcoal or gas grill, 20 cm bamboo skewers, 1 l saucepan, small food processor, instant-read thermometer]
 applianceIds: [grill, saucepan]
 tasteTags: [sweet, savory, smoky]
 courseTags: [starter]
@@ -33,7 +34,7 @@ ingredients:
 steps:
   - Grind the lemongrass, shallots, garlic, ground coriander, turmeric, salt, oil and two thirds of the brown sugar in a food processor for 1 minute, until smooth.
   - Rub this all over the sirloin steak and refrigerate for 1 hour. Soak the bamboo skewers at the same time.
-  - Whisk the coconut milk, peanut butter, soy sauce, tamarind paste, water and the rest of the sugar in a saucepan. Simmer on low for 4 minutes, until the dip coats a spoon.
+  - Whisk the coconut milk, peanut butter, soy sauce, tamarind paste, water and the rest of the sugar in a saucepan. Simmer on low for 4 minutes, until the dip coats a spoon. Cover it and turn off the heat.
   - Heat the grill to high, about 15 minutes. Meanwhile, thread the steak snugly onto the top half of each skewer.
   - Grill for 6 to 8 minutes, turning often, until charred at the edges and 63 °C inside. Rest for 3 minutes.
-  - Top the dip with the peanuts. Scatter the red chili and cilantro over the skewers and serve with the cucumber and lime.
+  - Gently rewarm the dip and top it with the peanuts. Scatter the red chili and cilantro over the skewers and serve with the cucumber and lime.

@@ -1,5 +1,5 @@
 name: Beef Shish Kebabs
-aliases: [Dana Şiş Kebap, Beef Kabobs]
+aliases: [Dana Şiş Kebap, Beef Kabobs, Beef Skewers]
 description: Yogurt-marinated sirloin is grilled with sweet peppers and red onion, then served on warm flatbread with a garlicky dip.
 cuisine: turkish
 servings: 4

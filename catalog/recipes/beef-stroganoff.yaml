@@ -1,5 +1,5 @@
 name: Beef Stroganoff
-aliases: [Befstroganov, Beef Stroganov]
+aliases: [Govyadina po-Stroganovski, Beef Stroganov]
 description: Quickly seared steak and golden mushrooms are folded into a tangy sour cream sauce over wide egg noodles.
 cuisine: russian
 servings: 4
@@ -26,9 +26,9 @@ ingredients:
   - { ingredientId: parsley, quantity: 2, unit: tbsp, note: chopped }
 steps:
   - Put a stockpot of lightly salted water on to boil. Pat the sirloin steak dry and season it with the salt and black pepper.
-  - Heat the oil in a skillet on high. Sear the steak in two batches, 2 to 3 minutes each, until browned and 63 °C. Rest it on a plate for at least 3 minutes.
+  - Heat the oil in a skillet on high. Sear the steak in two batches, 2 to 3 minutes each, until browned and 63 °C. Turn off the heat and rest the steak on a plate for 3 minutes.
   - Melt the butter in the skillet on medium-high. Fry the button mushrooms and onion for 8 to 10 minutes, until dry and golden.
-  - Boil the egg noodles for 7 to 8 minutes, until just tender, then drain.
-  - While they cook, stir the flour into the skillet for 1 minute. Add the beef stock and Dijon mustard and simmer for 4 minutes, until it coats a spoon.
+  - Boil the egg noodles for 7 to 8 minutes, until just tender. While they boil, finish the sauce.
+  - Stir the flour into the skillet on medium for 1 minute. Add the beef stock and Dijon mustard and simmer for 4 minutes, until it coats a spoon.
   - Turn the heat to low. Stir in the sour cream and the steak with its juices. Warm for 1 minute, until steaming, without letting it boil.
-  - Spoon over the noodles and scatter with the parsley.
+  - Drain the noodles, spoon the stroganoff over them and scatter with the parsley.

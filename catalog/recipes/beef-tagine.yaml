@@ -3,7 +3,7 @@ aliases: [Tajine Lham bel Mechmach, Moroccan Beef Tagine]
 description: Gently spiced beef is braised with honeyed apricots and served over couscous with toasted almonds.
 cuisine: moroccan
 servings: 6
-timeMin: 185
+timeMin: 195
 cookware: [5 l Dutch oven, 2 l saucepan with lid]
 applianceIds: [dutch-oven, saucepan]
 tasteTags: [sweet, savory]
@@ -35,6 +35,6 @@ steps:
   - Add the oil and brown the beef in two batches, 5 minutes each, keeping the heat at medium so the spices do not burn. Set it aside.
   - Cook the onions and garlic in the pot for 8 minutes, until soft and golden.
   - Return the beef, add the beef stock and bring to a simmer. Cover and cook on low for 1 hour 50 minutes, until nearly tender.
-  - Stir in the dried apricots, honey and cinnamon. Simmer uncovered for 25 to 30 minutes, until the beef is soft and the sauce is syrupy.
-  - Meanwhile, boil the water with the rest of the salt. Stir in the couscous, cover and leave off the heat for 5 minutes, until swollen. Fluff with a fork.
+  - Stir in the dried apricots, honey and cinnamon. Simmer uncovered for 25 to 30 minutes, until the beef is soft and the sauce is syrupy. Cover and turn off the heat.
+  - Bring the water and the rest of the salt to a boil in a saucepan. Stir in the couscous, cover and leave off the heat for 5 minutes, until swollen. Fluff with a fork.
   - Spoon the tagine over the couscous. Scatter with the almonds, sesame seeds and cilantro.

@@ -4,7 +4,7 @@ description: Cantonese-style cubes of steak, onion and crunchy peppers get their
 cuisine: chinese
 servings: 4
 timeMin: 35
-cookware: [35 cm wok, mortar and pestle]
+cookware: [35 cm wok, mortar and pestle, instant-read thermometer]
 applianceIds: [wok]
 tasteTags: [spicy, savory]
 courseTags: [main]
@@ -27,9 +27,9 @@ ingredients:
   - { ingredientId: garlic, quantity: 4, unit: clove, note: minced }
   - { ingredientId: scallion, quantity: 2, unit: whole, note: sliced }
 steps:
-  - Mix the sirloin steak with the Shaoxing wine, half the soy sauce and half the cornstarch. Marinate for 15 minutes.
-  - Meanwhile, coarsely crush the black peppercorns. Stir them with the oyster sauce, brown sugar, water and the rest of the soy sauce and cornstarch.
-  - Heat half the oil in a wok on high. Sear the steak in two batches, 3 minutes each, until browned and 63 °C inside. Rest it on a plate for 3 minutes.
-  - Add the rest of the oil, the onion, red bell pepper, green bell pepper and yellow bell pepper. Stir-fry for 3 minutes, until blistered but crisp.
+  - Mix the sirloin steak with the Shaoxing wine, half the soy sauce and half the cornstarch. Marinate for 15 minutes while you make the sauce.
+  - Coarsely crush the black peppercorns. Stir them with the oyster sauce, brown sugar, water and the rest of the soy sauce and cornstarch.
+  - Heat half the oil in a wok on high. Sear the steak in two batches, 3 minutes each, until browned and 63 °C inside. Turn off the heat and rest the steak on a plate for 3 minutes.
+  - Add the rest of the oil, the onion, red bell pepper, green bell pepper and yellow bell pepper. Stir-fry on high for 3 minutes, until blistered but crisp.
   - Add the garlic and stir for 30 seconds, until fragrant. Stir the peppercorn mixture and pour it in.
   - Return the steak and toss for 1 minute, until thickly glazed. Top with the scallions and serve, with rice if you like.

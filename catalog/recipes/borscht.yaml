@@ -30,10 +30,10 @@ ingredients:
   - { ingredientId: dill, quantity: 3, unit: tbsp, note: chopped }
 steps:
   - Bring the beef chuck and water to a boil in a stockpot. Skim for 5 minutes, until the foam stops rising.
-  - Add the bay leaves and salt. Simmer on low with the lid ajar for 1 hour 30 minutes, until the beef is nearly tender.
-  - Meanwhile, heat the oil in a skillet on medium. Cook the onion and carrots for 6 minutes, until soft.
-  - Add the beets, tomato paste, sugar, half the red wine vinegar and a ladle of the broth. Cook on medium-low for 15 minutes, until the beets bend easily.
-  - Add the potatoes and cabbage to the stockpot. Simmer for 12 to 15 minutes, until the potatoes are tender.
+  - Add the bay leaves and salt. Simmer on low with the lid ajar for 1 hour 30 minutes, until the beef is nearly tender. While it simmers, start the vegetables.
+  - Heat the oil in a skillet on medium. Cook the onion and carrots for 6 minutes, until soft.
+  - Add the beets, tomato paste, sugar, half the red wine vinegar and a ladle of the broth. Cook on medium-low for 15 minutes, until the beets bend easily, then set them aside.
+  - When the beef is nearly tender, add the potatoes and cabbage to the stockpot. Simmer for 12 to 15 minutes, until the potatoes are tender.
   - Stir in the beet mixture and simmer gently for 5 minutes, until the soup is deep red. A hard boil would dull the color.
   - Turn off the heat and add the garlic, black pepper and the rest of the vinegar. Cover and rest for 15 minutes, then remove the bay leaves.
   - Ladle into bowls and top with the sour cream and dill. Serve with rye bread if you like.

@@ -11,13 +11,13 @@ courseTags: [main]
 methodTags: [braise]
 mealTimes: [dinner]
 ingredients:
-  # eatenFraction excludes the bones and the rendered fat that is skimmed off.
+  # eatenFraction excludes the bones (SR28 gives 27% refuse), connective tissue and skimmed fat.
   - {
       ingredientId: beef-short-ribs,
       quantity: 2000,
       unit: g,
-      note: 'bone-in, cut into 8 cm lengths',
-      eatenFraction: 0.45,
+      note: 'bone-in, trimmed of surface fat, cut into 8 cm lengths',
+      eatenFraction: 0.65,
     }
   - { ingredientId: salt, quantity: 2, unit: tsp, note: divided }
   - { ingredientId: black-pepper, quantity: 1, unit: tsp }
@@ -43,8 +43,8 @@ steps:
   - Heat the oil in a Dutch oven on medium-high. Sear the ribs in two batches, 10 minutes each, until deeply browned. Set them aside and pour off most of the fat.
   - Cook the onion, carrots and celery on medium for 6 minutes, until golden. Stir in the garlic, tomato paste and flour for 1 minute, until brick red.
   - Stir in the red wine, scraping the base. Boil for 8 minutes, until reduced by half.
-  - Add the beef stock, thyme and ribs and bring to a simmer. Cover and braise in the oven for 2 hours 45 minutes, until the meat slips from the bone.
-  - Near the end, cover the potatoes with cold water in a saucepan and bring to a boil. Simmer for 18 to 20 minutes, until soft right through.
+  - Add the beef stock, thyme and ribs and bring to a simmer. Cover and braise in the oven for 2 hours 15 minutes, until nearly tender.
+  - Leave the ribs in the oven while you make the mash. Cover the potatoes with cold water in a saucepan and bring to a boil. Simmer for 18 to 20 minutes, until soft right through.
   - Drain and mash them with the butter, milk and the rest of the salt until smooth. Cover to keep warm.
-  - Lift out the ribs. Strain the liquid, skim off the fat and boil it for 8 to 10 minutes, until it coats a spoon.
+  - When a fork twists easily in the meat, lift out the ribs and cover them with foil. Strain the liquid, skim off the fat and boil it for 8 to 10 minutes, until it coats a spoon.
   - Set the ribs on the mashed potatoes and spoon the gravy over them. Finish with the parsley and flaky salt.

@@ -27,9 +27,9 @@ ingredients:
   - { ingredientId: kimchi, quantity: 120, unit: g }
 steps:
   - Freeze the ribeye steak for 30 minutes, until firm. Slice it across the grain as thinly as you can.
-  - Stir the Asian pear, soy sauce, brown sugar, sesame oil, garlic, ginger and black pepper in a large bowl until no grains remain.
+  - Stir the Asian pear, soy sauce, brown sugar, sesame oil, garlic, ginger and black pepper in a large bowl until the sugar dissolves.
   - Mix in the steak, the onion and half the scallions. Cover and refrigerate for 1 hour, or overnight.
   - Heat a skillet on high for 3 minutes, until it just smokes, and coat it with a third of the vegetable oil.
-  - Spread in a third of the steak and onion. Cook for 3 to 4 minutes, turning once, until charred at the edges and at least 63 °C.
+  - Lift a third of the steak and onion out of the marinade and spread it in the skillet. Cook for 3 to 4 minutes, turning once, until charred at the edges and at least 63 °C.
   - Cook two more batches in the rest of the vegetable oil, wiping the skillet before each. Rest the meat for 3 minutes.
   - Top with the sesame seeds and the rest of the scallions. Wrap bites in the lettuce and eat with the kimchi.

@@ -4,7 +4,14 @@ description: A silky vanilla custard turns out under its own pool of dark carame
 cuisine: mexican
 servings: 8
 timeMin: 400
-cookware: ['20 cm round solid cake pan, 6 cm deep', 33 × 23 cm baking dish, 1 l saucepan, fine strainer]
+cookware:
+  [
+    '20 cm round solid cake pan, 6 cm deep',
+    33 × 23 cm baking dish,
+    1 l saucepan,
+    fine strainer,
+    instant-read thermometer,
+  ]
 applianceIds: [oven, baking-dish, saucepan]
 tasteTags: [sweet]
 courseTags: [dessert]
@@ -28,6 +35,6 @@ steps:
   - Pour the caramel into the cake pan and tilt to coat the base, wearing oven mitts, as it is very hot. Leave for 5 minutes to harden.
   - Gently whisk the eggs, condensed milk, evaporated milk, vanilla extract and salt for 1 minute, until smooth but not foamy. Strain over the caramel.
   - Cover the pan with foil and set the dish in the oven. Fill the dish from the kettle to halfway up the pan.
-  - Bake for 55 to 70 minutes, until the edge is set and the center wobbles like jelly and reads about 80 °C.
+  - Bake for 55 to 70 minutes, until the edge is set. The center should wobble like jelly and read about 80 °C.
   - Lift out the pan and cool it for 1 hour. Refrigerate for at least 4 hours, until cold and firm.
   - Run a knife around the edge, cover with a rimmed plate and flip. Top with the raspberries, blackberries, blueberries and mint.

@@ -22,8 +22,8 @@ ingredients:
   - { ingredientId: oregano, quantity: 1, unit: tsp }
   - { ingredientId: tomato-paste, quantity: 2, unit: tbsp }
   - { ingredientId: canned-tomatoes, quantity: 800, unit: g, note: diced }
-  - { ingredientId: beef-stock, quantity: 350, unit: ml }
-  - { ingredientId: kidney-beans, quantity: 500, unit: g, note: drained and rinsed }
+  - { ingredientId: beef-stock, quantity: 350, unit: ml, note: gluten-free if needed }
+  - { ingredientId: kidney-beans, quantity: 500, unit: g, note: 'canned, weighed after draining and rinsing' }
   - { ingredientId: sour-cream, quantity: 120, unit: g }
   - { ingredientId: cheddar, quantity: 90, unit: g, note: shredded }
   - { ingredientId: jalapeno, quantity: 2, unit: whole, note: sliced }
@@ -34,5 +34,5 @@ steps:
   - Add the onions and cook on medium for 5 minutes, until soft.
   - Stir in the garlic, chili powder, cumin, smoked paprika, oregano and tomato paste. Cook for 2 minutes, until dark and fragrant.
   - Add the canned tomatoes and beef stock, scraping the base. Simmer on low with the lid ajar for 50 minutes, stirring now and then, until the beef is soft.
-  - Stir in the kidney beans. Simmer uncovered for 15 to 20 minutes, until a spoon leaves a trail.
+  - Stir in the canned kidney beans. Simmer uncovered for 15 to 20 minutes, until a spoon leaves a trail.
   - Top each bowl with the sour cream, cheddar, jalapeños and cilantro. Serve with the lime, and tortilla chips if you like.

@@ -20,7 +20,7 @@ ingredients:
   - { ingredientId: egg, quantity: 4, unit: whole }
   - { ingredientId: parsley, quantity: 2, unit: tbsp, note: chopped }
 steps:
-  - Boil the potatoes for 5 minutes, until barely tender. Drain and let them steam dry.
+  - Cover the potatoes with water in a saucepan and bring to a boil. Simmer for 5 minutes, until barely tender. Drain and let them steam dry.
   - Melt half the butter in a skillet on medium. Cook the onion and green bell pepper for 5 minutes, until soft.
   - Stir in the rest of the butter, the potatoes, corned beef and black pepper. Press flat and cook on medium-high for 6 minutes, until a brown crust forms.
   - Turn the hash in sections and press it down again. Cook for 5 minutes, until crisp underneath.

@@ -21,8 +21,8 @@ ingredients:
   - { ingredientId: flaky-salt, quantity: 0.5, unit: tsp }
 steps:
   - Heat the air fryer to 190 °C for 3 minutes. Toss the green beans with the oil and black pepper until glossy.
-  - Air-fry for 8 to 10 minutes, shaking the basket halfway, until blistered and just tender.
-  - Meanwhile, melt the butter in a small skillet on medium. Stir in the sliced almonds for 2 to 3 minutes, until pale gold.
+  - Air-fry for 8 to 10 minutes, shaking the basket halfway, until blistered and just tender. While they cook, make the topping.
+  - Melt the butter in a small skillet on medium. Stir in the sliced almonds for 2 to 3 minutes, until pale gold.
   - Add the garlic and stir for 1 minute, until fragrant but not brown. Take the skillet off the heat.
   - Grate in the zest of the lemon, then cut the fruit into wedges.
   - Pour the butter over the beans and toss. Sprinkle with the flaky salt and serve with the wedges.

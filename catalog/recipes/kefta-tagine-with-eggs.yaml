@@ -4,7 +4,7 @@ description: Little cumin-scented meatballs simmer in a thick tomato sauce, with
 cuisine: moroccan
 servings: 4
 timeMin: 55
-cookware: [30 cm deep skillet with lid, box grater]
+cookware: [deep 30 cm skillet with lid, box grater, instant-read thermometer]
 applianceIds: [skillet]
 tasteTags: [savory]
 courseTags: [main]
@@ -25,8 +25,8 @@ ingredients:
   - { ingredientId: egg, quantity: 4, unit: whole }
 steps:
   - Heat the oil in a deep skillet on medium. Cook the garlic and half the onion for 3 minutes, until soft.
-  - Add the canned tomatoes and half each of the paprika, cumin and salt. Simmer for 15 minutes, until thickened.
-  - Meanwhile, knead the lean ground beef with the cinnamon, three quarters of the parsley and cilantro, and the rest of the onion, paprika, cumin and salt.
+  - Add the canned tomatoes and half each of the paprika, cumin and salt. Simmer for 15 minutes, until thickened. While it simmers, make the meatballs.
+  - Put the lean ground beef in a bowl with the cinnamon and the rest of the onion, paprika, cumin and salt. Add three quarters each of the parsley and cilantro, and knead until even.
   - With damp hands, roll the mixture into 2.5 cm balls.
   - Settle the meatballs in the sauce. Cover and simmer on medium-low for 10 to 12 minutes, turning once, until firm and 71 °C inside.
   - Make a hollow for each of the eggs and crack them in. Cover and cook for 5 to 7 minutes, until the whites are set and the yolks thicken.

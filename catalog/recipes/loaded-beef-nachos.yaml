@@ -31,6 +31,6 @@ steps:
   - Cook the lean ground beef in a skillet on medium-high for 6 minutes, breaking it up, until browned and 71 °C.
   - Stir in the chili powder, cumin, garlic, water and half the salt. Simmer for 3 minutes, until almost dry.
   - Spread half the tortilla chips on the pan and top with half the beef and half the cheddar. Make a second layer with the rest of the tortilla chips, beef and cheddar.
-  - Bake for 6 to 8 minutes, until the cheddar has melted and the edges are toasted.
-  - Meanwhile, mash the avocados with the lime juice and the rest of the salt into a chunky guacamole.
+  - Bake for 6 to 8 minutes, until the cheddar has melted and the edges are toasted. While they bake, make the guacamole.
+  - Mash the avocados with the lime juice and the rest of the salt, leaving some chunks.
   - Scatter the nachos with the tomatoes, red onion, jalapeños and cilantro. Spoon on the guacamole and sour cream and serve at once.

@@ -21,8 +21,8 @@ ingredients:
   - { ingredientId: mint, quantity: 8, unit: leaf }
 steps:
   - Rinse the sticky rice until the water runs clear. Soak it in cold water for 4 hours, and soak the split mung beans in a separate cup.
-  - Drain the rice and spread it in a steamer lined with cheesecloth. Cover and steam for 25 minutes, turning it over halfway, until translucent and tender.
-  - Meanwhile, drain and dry the beans. Toast them in a dry saucepan on medium-low for 6 to 8 minutes, until golden and crisp, and tip them out.
+  - Drain the rice and spread it in a steamer lined with cheesecloth. Cover and steam over boiling water for 25 minutes, turning it halfway, until translucent and tender. While it steams, make the toppings.
+  - Drain and dry the beans. Toast them in a dry saucepan on medium-low for 6 to 8 minutes, until golden and crisp, and tip them out.
   - Warm the coconut milk, sugar and salt in the saucepan for 3 minutes, stirring, until dissolved and steaming.
   - Put the hot rice in a bowl and stir in two thirds of the coconut milk. Cover for 20 minutes, until absorbed.
   - Whisk the cornstarch into the cooled coconut milk left in the pan. Simmer for 1 minute, until it coats a spoon.

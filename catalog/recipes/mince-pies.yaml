@@ -31,8 +31,8 @@ ingredients:
   - { ingredientId: water, quantity: 30, unit: ml, note: cold }
 steps:
   - Put the raisins, golden raisins, currants, candied orange peel, apple, beef suet, brown sugar, orange juice, cinnamon, allspice and nutmeg in a saucepan.
-  - Stir on low for 12 to 15 minutes, until plump and glossy. Off the heat, add the brandy. Spread on a plate and cool for 1 hour.
-  - Meanwhile, mix the flour, salt and two thirds of the powdered sugar. Rub in the butter until it looks like crumbs.
+  - Stir on low for 12 to 15 minutes, until plump and glossy. Off the heat, add the brandy. Spread on a plate and cool for 1 hour while you make the pastry.
+  - Mix the flour, salt and two thirds of the powdered sugar. Rub in the butter until it looks like crumbs.
   - Stir in the egg yolk and water and press just until a dough forms. Flatten, wrap and chill for 45 minutes, until firm.
   - Heat the oven to 190 °C. Roll the dough 3 mm thick, cut 9 cm rounds and press them into a muffin pan. Reroll the scraps and cut a star for each.
   - Fill the shells three quarters full with the fruit and lay the stars on top.

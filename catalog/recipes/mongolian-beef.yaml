@@ -27,6 +27,6 @@ ingredients:
 steps:
   - Bring the rice and water to a boil in a saucepan. Cover and cook on low for 15 minutes, until tender, then turn off the heat.
   - While it cooks, toss the flank steak with the cornstarch until every slice is coated. In a cup, stir the soy sauce, brown sugar and beef stock until smooth.
-  - Heat the oil in a wok on high until it shimmers. Sear the steak in two batches, 3 minutes each, until crisp at the edges and at least 63 °C. Rest it on a plate for 3 minutes.
+  - Heat the oil in a wok on high until it shimmers. Sear the steak in two batches, 3 minutes each, until crisp at the edges and at least 63 °C. Turn off the heat and rest the steak on a plate for 3 minutes.
   - Turn the heat to medium and stir-fry the garlic, ginger and dried red chilies for 30 seconds, until fragrant. Pour in the soy sauce mixture and boil for 2 minutes, until syrupy.
   - Return the steak, add the scallions and toss for 1 minute, until glossy. Spoon over the rice and sprinkle with the sesame seeds.

@@ -4,7 +4,7 @@ description: Crunchy fried steak is tossed in a bittersweet glaze of fresh orang
 cuisine: chinese-american
 servings: 4
 timeMin: 50
-cookware: [35 cm wok, 30 cm wire rack, deep-frying thermometer]
+cookware: [35 cm wok, 30 cm wire rack, deep-frying thermometer, 2 l pot for the used oil]
 applianceIds: [wok]
 tasteTags: [sweet, sour, spicy]
 courseTags: [main]
@@ -29,11 +29,11 @@ ingredients:
   - { ingredientId: scallion, quantity: 3, unit: whole, note: sliced }
   - { ingredientId: sesame-seeds, quantity: 2, unit: tsp, note: toasted }
 steps:
-  - Mix the flank steak with the egg white and a third of the soy sauce. Marinate for 15 minutes.
-  - Meanwhile, scrub the oranges. Pare off half their peel, avoiding the bitter pith, and cut it into thin strips. Slice the fruit for serving.
-  - Stir the orange juice, sugar, rice vinegar and the rest of the soy sauce until no grains remain.
+  - Mix the flank steak with the egg white and a third of the soy sauce. Marinate for 15 minutes while you prepare the glaze.
+  - Scrub the oranges. Pare off half their peel, avoiding the bitter pith, and cut it into thin strips. Slice the fruit for serving.
+  - Stir the orange juice, sugar, rice vinegar and the rest of the soy sauce until the sugar dissolves.
   - Heat the oil in a wok to 190 °C, about 8 minutes. While it heats, press the steak into the cornstarch and shake off the excess.
-  - Fry the steak in three batches, 3 minutes each, until crunchy, brown and at least 63 °C inside. Rest it on a rack for 3 minutes.
-  - Turn off the heat and carefully ladle the oil into a dry pot, leaving a thin film. On medium, stir-fry the peel, dried red chilies, garlic, ginger and chili flakes for 1 minute, until fragrant.
+  - Fry the steak in three batches, 3 minutes each, until crunchy, brown and at least 63 °C inside. Let the oil reheat between batches. Turn off the heat and rest the steak on a rack for 3 minutes.
+  - Carefully ladle the oil into a dry pot, leaving a thin film. On medium, stir-fry the peel, dried red chilies, garlic, ginger and chili flakes for 1 minute, until fragrant.
   - Pour in the orange juice mixture. Boil on high for 3 to 4 minutes, until it is thick enough to coat a spoon.
   - Toss in the steak and scallions for 30 seconds, until glazed. Sprinkle with the sesame seeds and serve at once with the orange slices.

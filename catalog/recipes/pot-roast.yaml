@@ -33,5 +33,5 @@ steps:
   - Add the beef stock and Worcestershire sauce and bring to a simmer, scraping up the browned bits.
   - Put the baby potatoes, carrots and thyme in the slow cooker. Set the beef on top and pour the onion and stock over it.
   - Cover and cook on low for 8 hours, until the beef pulls apart with a fork. Lift the meat and vegetables onto a platter and cover.
-  - Skim the liquid, remove the thyme stems and pour it into the skillet. Mix the cornstarch with the water, whisk it in and boil for 3 minutes, until it coats a spoon.
+  - Remove the thyme stems, skim the liquid and pour it into a clean skillet. Mix the cornstarch with the water, whisk it in and boil for 3 minutes, until it coats a spoon.
   - Pull the beef into large pieces. Pour the gravy over it and scatter with the parsley.

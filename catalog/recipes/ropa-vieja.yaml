@@ -3,7 +3,7 @@ aliases: [Cuban Shredded Beef]
 description: Flank steak is slow-cooked into long, tender shreds in a tomato sauce with sweet peppers and briny olives.
 cuisine: cuban
 servings: 6
-timeMin: 525
+timeMin: 540
 cookware: [6 l slow cooker, 30 cm skillet]
 applianceIds: [slow-cooker, skillet]
 tasteTags: [savory]
@@ -36,7 +36,7 @@ steps:
   - Heat half the oil in a skillet on medium-high. Sear the steak in two batches, 6 minutes each, until well browned. Move it to the slow cooker.
   - Cook the onions on medium for 5 minutes, until soft. Stir in the garlic, cumin, oregano, paprika and tomato paste for 1 minute, until fragrant.
   - Add the white wine and boil for 2 minutes, scraping the pan, until reduced by half. Pour it all over the steak.
-  - Add the canned tomatoes and bay leaves. Cover and cook on low for 8 hours, until the steak is well past 63 °C and pulls apart easily.
-  - Near the end, heat the rest of the oil in the clean skillet on medium. Fry the red bell pepper, green bell pepper and yellow bell pepper for 10 minutes, until soft.
+  - Add the canned tomatoes and bay leaves. Cover and cook on low for 8 hours, until the steak pulls apart easily.
+  - Heat the rest of the oil in a clean skillet on medium. Fry the red bell pepper, green bell pepper and yellow bell pepper for 10 minutes, until soft.
   - Remove the bay leaves and pull the steak into long shreds. Stir in the fried vegetables and green olives and rest, covered, for 5 minutes, until hot through.
   - Scatter with the cilantro and serve with the lime. White rice and black beans are the classic sides.

@@ -24,8 +24,9 @@ ingredients:
   - { ingredientId: flaky-salt, quantity: 0.25, unit: tsp }
 steps:
   - Peel and mince the top half of the garlic. Mix it with the rosemary, oregano, salt, black pepper and two thirds of the olive oil.
-  - Rub this over the lamb chops and marinate for 45 minutes. Meanwhile, heat the grill to medium-high, leaving one side cooler.
-  - While they marinate, drizzle the root half of the garlic with the rest of the oil and wrap it in foil. Cook it on the cooler side, lid down, for 30 minutes, until soft.
+  - Rub this over the lamb chops and marinate for 45 minutes while you get the grill going.
+  - Heat the grill to medium-high, about 15 minutes, leaving one side cooler.
+  - Drizzle the root half of the garlic with the rest of the oil and wrap it in foil. Cook it on the cooler side, lid down, for 30 minutes, until soft.
   - Grill the chops on the hot side for 3 to 4 minutes a side, until browned and 63 °C inside. Move them away from any flames.
   - Rest the chops for 5 minutes. Meanwhile, grill the lemons cut side down for 3 minutes, until charred.
   - Sprinkle the chops with the flaky salt and their resting juices. Serve with the lemons and soft garlic for squeezing.

@@ -24,7 +24,7 @@ ingredients:
   - { ingredientId: tomato, quantity: 1, unit: whole, note: sliced }
   - { ingredientId: dill-pickle, quantity: 12, unit: slice }
 steps:
-  - Divide the ground beef into loose balls, two for each burger, and keep them cold. Stir the mayonnaise, ketchup and mustard into a smooth spread.
+  - Stir the mayonnaise, ketchup and mustard into a smooth spread. Divide the ground beef into loose balls, two for each burger. Refrigerate them and wash your hands.
   - Spread the butter on the buns. Toast them cut side down in a skillet on medium for 1 to 2 minutes, until golden, and set aside.
   - Wipe the skillet and heat it on high for 3 minutes, until it just smokes. Turn on the exhaust fan.
   - Sprinkle the balls with the salt and black pepper. Set a few in the skillet, well apart, and smash them very thin with a spatula. Cook for 2 minutes, until the edges are brown and lacy.

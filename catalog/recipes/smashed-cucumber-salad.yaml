@@ -26,7 +26,7 @@ ingredients:
   - { ingredientId: cilantro, quantity: 2, unit: tbsp, note: leaves only }
 steps:
   - Hit the cucumbers firmly with a rolling pin until they split along their length. Cut them into bite-size pieces.
-  - Toss them with the salt in a colander. Drain for 15 minutes, until they stop dripping.
-  - Meanwhile, stir the garlic, black vinegar, soy sauce, sugar and sesame oil in a bowl until no grains remain.
+  - Toss them with the salt in a colander. Drain for 15 minutes, until they stop dripping. While they drain, make the dressing.
+  - Stir the garlic, black vinegar, soy sauce, sugar and sesame oil in a bowl until the sugar dissolves.
   - Shake the cucumbers dry. Toss them in the dressing with the chili oil and chili flakes until coated.
   - Top with the red chili, sesame seeds and cilantro. Serve right away, while still crunchy.

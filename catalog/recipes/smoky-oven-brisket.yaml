@@ -1,5 +1,5 @@
 name: Smoky Oven Brisket
-aliases: [Texas-Style Brisket, Barbecue Brisket]
+aliases: [Texas-Style Brisket, Barbecue Brisket, BBQ Brisket, Smoked Brisket]
 description: An overnight rub and a long, low roast give brisket a dark, peppery bark and juicy slices without a smoker.
 cuisine: american
 servings: 10
@@ -30,7 +30,7 @@ steps:
   - Mix the smoked paprika, brown sugar, black pepper, salt, garlic powder, onion powder and cumin until no lumps remain.
   - Pat the beef brisket dry, smear it with the mustard and press on the rub. Cover and refrigerate for 8 hours, or overnight.
   - Heat the oven to 150 °C. Set the brisket fat side up on a rack in a roasting pan. Pour the water underneath and seal the pan tightly with foil.
-  - Roast for 3 hours 30 minutes, until the thickest part reads at least 85 °C. It is safe from 63 °C, but needs far more heat to turn tender.
-  - Uncover and roast for about 1 hour 30 minutes, until the bark is dark, the center is near 93 °C and a skewer slides in with no resistance.
+  - Roast for 4 hours, until the thickest part reads about 90 °C. It is safe from 63 °C, but needs far more heat to turn tender.
+  - Uncover and roast for about 1 hour, until the crust is dark and a skewer slides in with no resistance.
   - Cover loosely and rest for 1 hour, so the juices settle. Skim the fat from the liquid in the pan.
   - Slice across the grain, as thick as a pencil. Moisten with the pan juices and sprinkle with the flaky salt. Serve with the dill pickles, red onion and parsley.

@@ -4,7 +4,7 @@ description: Soft Parmesan meatballs brown in the air fryer, then finish in a si
 cuisine: italian-american
 servings: 6
 timeMin: 70
-cookware: [5 l air fryer, 5 l Dutch oven, 6 l stockpot]
+cookware: [5 l air fryer, 5 l Dutch oven, 6 l stockpot, instant-read thermometer]
 applianceIds: [air-fryer, dutch-oven, stockpot]
 tasteTags: [savory]
 courseTags: [main]
@@ -30,8 +30,8 @@ steps:
   - Stir the breadcrumbs and milk in a large bowl. Leave for 5 minutes, until soft.
   - Heat the oil in a Dutch oven on medium. Cook the onion and half the garlic for 5 minutes, until soft.
   - Add the canned tomatoes, oregano and half the salt. Simmer on low with the lid ajar for 25 minutes, until thickened, while you make the meatballs.
-  - Add the lean ground beef, egg, black pepper, parsley, half the Parmesan and the rest of the garlic and salt to the bowl. Mix lightly and roll into 4 cm balls.
+  - To the soaked breadcrumbs, add the lean ground beef, egg, black pepper, parsley, half the Parmesan and the rest of the garlic and salt. Mix lightly and roll into 4 cm balls.
   - Air-fry them in one layer at 200 °C for 8 to 10 minutes, until browned, in batches if needed. Put a stockpot of lightly salted water on to boil.
-  - Lower the meatballs into the sauce. Cover and simmer for 15 minutes, until tender and at least 71 °C inside.
-  - Meanwhile, boil the spaghetti for 9 to 11 minutes, until just firm to the bite. Drain and toss it with a ladle of the sauce.
+  - Lower the meatballs into the sauce. Cover and simmer for 15 minutes, until tender and at least 71 °C inside. Go on to the next step while they simmer.
+  - Boil the spaghetti for 9 to 11 minutes, until just firm to the bite. Drain and toss it with a ladle of the sauce.
   - Top the spaghetti with the meatballs and sauce. Finish with the basil and the rest of the Parmesan.

@@ -23,7 +23,7 @@ ingredients:
 steps:
   - Pat the sirloin steak dry and season it with the salt and half the black pepper.
   - Heat half the oil in a skillet on medium-high until it shimmers. Sear the steak for 4 minutes, until well browned underneath.
-  - Turn, add the butter and baste for 4 to 5 minutes, until the center reads 63 °C. For medium-rare, stop sooner at 54 °C, which is below the USDA minimum.
+  - Turn it over, lower the heat to medium and add the butter. Baste for 5 to 6 minutes, until the center reads 63 °C. For medium-rare, stop sooner at 54 °C, which is below the USDA minimum.
   - Rest the steak on a board for 5 minutes. Meanwhile, roll the cherry tomatoes in the skillet for 2 minutes, until blistered, and lift them out.
   - Wipe the skillet and add the rest of the oil. Fry the eggs on medium for 3 to 4 minutes, until the whites are set and the yolks thicken.
   - Slice the steak across the grain and plate it with the eggs and tomatoes. Finish with the flaky salt, parsley and the rest of the black pepper.

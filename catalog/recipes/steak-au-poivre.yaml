@@ -20,7 +20,7 @@ ingredients:
   - { ingredientId: shallot, quantity: 2, unit: whole, note: minced }
   # eatenFraction excludes the alcohol that evaporates.
   - { ingredientId: brandy, quantity: 4, unit: tbsp, eatenFraction: 0.5 }
-  - { ingredientId: beef-stock, quantity: 180, unit: ml }
+  - { ingredientId: beef-stock, quantity: 180, unit: ml, note: gluten-free if needed }
   - { ingredientId: heavy-cream, quantity: 160, unit: ml }
   - { ingredientId: green-peppercorns, quantity: 3, unit: tsp, note: 'in brine, drained' }
   - { ingredientId: parsley, quantity: 1, unit: tbsp, note: chopped }

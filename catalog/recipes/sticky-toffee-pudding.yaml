@@ -1,5 +1,5 @@
 name: Sticky Toffee Pudding
-aliases: [Sticky Date Pudding]
+aliases: [Sticky Date Pudding, Sticky Toffee Cake]
 description: A dark, tender date sponge is soaked in hot toffee sauce and topped with pecans and vanilla ice cream.
 cuisine: british
 servings: 9
@@ -30,7 +30,7 @@ steps:
   - Cover the dates with the boiling water and stir in the baking soda. Soak for 15 minutes, until soft, then mash them in their liquid.
   - Beat half the butter with half the brown sugar for 3 minutes, until fluffy. Beat in the eggs one by one, then the molasses and vanilla extract.
   - Fold in the flour, baking powder and half the salt, then the dates, just until no dry streaks remain.
-  - Scrape into the dish. Bake for 30 to 35 minutes, until springy and a skewer comes out clean.
-  - Meanwhile, melt the rest of the butter, sugar and salt in a saucepan on medium. Add the heavy cream and simmer for 3 minutes, until the toffee coats a spoon.
+  - Scrape into the dish. Bake for 30 to 35 minutes, until springy and a skewer comes out clean. While it bakes, make the toffee.
+  - Melt the rest of the butter, sugar and salt in a saucepan on medium. Add the heavy cream and simmer for 3 minutes, until the toffee coats a spoon.
   - Prick the hot sponge all over and pour on a third of the toffee. Leave for 15 minutes, until it soaks in.
-  - Cut into squares. Top with the vanilla ice cream, the rest of the warm toffee and the pecans.
+  - Gently rewarm the rest of the toffee. Cut the sponge into squares and top with the vanilla ice cream, toffee and pecans.

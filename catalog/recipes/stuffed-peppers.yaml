@@ -4,7 +4,7 @@ description: Sweet peppers in four colors are packed with beef and rice and bake
 cuisine: american
 servings: 4
 timeMin: 95
-cookware: [23 cm deep baking dish, 30 cm skillet with lid]
+cookware: [deep 23 cm square baking dish, 30 cm skillet with lid]
 applianceIds: [oven, baking-dish, skillet]
 tasteTags: [savory]
 courseTags: [main]

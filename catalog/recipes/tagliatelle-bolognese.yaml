@@ -34,5 +34,5 @@ steps:
   - Pour in the white wine and simmer for 5 minutes, until the pot is nearly dry.
   - Add the milk and nutmeg and simmer for 10 minutes, until absorbed.
   - Stir in the tomato paste, canned tomatoes and beef stock. Cook on very low with the lid ajar for 2 hours, stirring now and then, until thick and glossy.
-  - Near the end, bring a stockpot of lightly salted water to a boil. Cook the tagliatelle for 5 to 7 minutes, until just firm to the bite. Save a mug of the water and drain.
+  - Leave the sauce on very low and bring a stockpot of lightly salted water to a boil. Cook the tagliatelle for 5 to 7 minutes, until just firm to the bite. Save a mug of the water and drain.
   - Toss the tagliatelle in the sauce for 1 minute, loosening it with the saved water, until every ribbon is coated. Top with the Parmesan and parsley.

@@ -22,13 +22,13 @@ ingredients:
   - { ingredientId: oyster-sauce, quantity: 1, unit: tbsp }
   - { ingredientId: soy-sauce, quantity: 1, unit: tbsp }
   - { ingredientId: brown-sugar, quantity: 0.5, unit: tbsp }
-  - { ingredientId: thai-basil, quantity: 2, unit: cup, note: leaves only }
+  - { ingredientId: thai-basil, quantity: 2, unit: cup, note: 'leaves only, or the traditional holy basil' }
   - { ingredientId: black-pepper, quantity: 0.25, unit: tsp }
   - { ingredientId: cucumber, quantity: 0.5, unit: whole, note: sliced }
 steps:
-  - Bring the rice and water to a boil in a saucepan. Cover and cook on low for 15 minutes, until tender, then keep it covered off the heat.
-  - Meanwhile, put a quarter of the red chilies in a small dish with half the fish sauce, for the table. Pound the rest of the red chilies roughly with the garlic.
-  - Heat the oil in a wok on medium-high. Fry the eggs in batches, 2 to 3 minutes each, until the edges are crisp and the whites are set. Lift them out.
+  - Bring the rice and water to a boil in a saucepan. Cover and cook on low for 15 minutes, until tender, then keep it covered off the heat. While it cooks, start the stir-fry.
+  - Put a quarter of the red chilies in a small dish with half the fish sauce, for the table. Pound the rest of the red chilies roughly with the garlic.
+  - Heat the oil in a wok on medium-high. Fry the eggs in batches, 2 to 3 minutes each, until the edges are crisp, the whites are set and the yolks thicken. Lift them out.
   - Turn the heat to high. Stir-fry the pounded mixture for 30 seconds, until fragrant.
   - Add the lean ground beef and stir-fry for 5 minutes, breaking it up, until browned and 71 °C.
   - Add the oyster sauce, soy sauce, brown sugar and the rest of the fish sauce. Toss for 1 minute, until absorbed. Off the heat, fold in the Thai basil until it wilts.

@@ -31,6 +31,6 @@ steps:
   - Toast the sticky rice in a dry skillet on medium for 5 minutes, shaking often, until deep golden. Pound it to a coarse powder.
   - Heat the oil in the skillet on medium-high. Pat the steak dry and sear it for 4 minutes, until well browned underneath.
   - Turn and cook for 4 to 5 minutes, until the center reads 63 °C. For medium-rare, stop sooner at 54 °C, which is below the USDA minimum.
-  - Rest the steak for 5 minutes. Meanwhile, stir the lime juice, fish sauce, brown sugar and red chilies in a large bowl until no grains remain.
+  - Rest the steak for 5 minutes. Meanwhile, stir the lime juice, fish sauce, brown sugar and red chilies in a large bowl until the sugar dissolves.
   - Slice the steak thinly across the grain. Toss it in the dressing with the cucumber, cherry tomatoes, red onion, mint and cilantro.
   - Line a platter with the lettuce and pile the salad on top. Sprinkle with the toasted rice and serve with the lime.

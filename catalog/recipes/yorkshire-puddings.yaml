@@ -21,7 +21,7 @@ ingredients:
   - { ingredientId: flaky-salt, quantity: 0.25, unit: tsp }
 steps:
   - Whisk the flour, salt and eggs for 1 minute, until smooth. Gradually whisk in the milk to make a thin batter.
-  - Pour it into a pitcher and rest it for 1 hour. Halfway through, heat the oven to 230 °C, with room above the rack.
+  - Pour it into a pitcher and rest it for 45 minutes. Then heat the oven to 230 °C, about 15 minutes, leaving room above the rack.
   - Divide the beef fat among the cups of a muffin pan. Heat it in the oven for 8 to 10 minutes, until it just smokes.
   - Carefully take out the pan and quickly fill each cup halfway. The batter should sizzle.
   - Bake for 20 to 22 minutes without opening the door, until tall, crisp and deep golden.
