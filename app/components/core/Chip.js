@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: CHIP_HEIGHT,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },
   label: { flexShrink: 1 },

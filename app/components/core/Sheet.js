@@ -29,14 +29,16 @@ function useBackButton(onPress) {
 
 /**
  * Opens when it is mounted and closes when it is unmounted: `{isOpen && <Sheet onClose={...} />}`.
+ * Its content renders in a portal one pass late, so the state of a text field belongs in a component inside the sheet.
  *
  * @param {object} props
  * @param {boolean} [props.isTall] Fills the screen, as a sheet with a text field must. Otherwise it fits its content.
  * @param {React.ReactNode} [props.action] A TextButton beside the title.
  * @param {React.ReactNode} [props.header] Stays above the scrolling content.
  * @param {React.ReactNode} [props.footer] Stays below the scrolling content.
+ * @param {string} [props.contentKey] When it changes, as on a switch of tab, the content scrolls back to its top.
  */
-export function Sheet({ title, isTall = false, action, header, footer, onClose, children }) {
+export function Sheet({ title, isTall = false, action, header, footer, contentKey, onClose, children }) {
   const modalRef = useRef(null)
   const insets = useSafeAreaInsets()
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO
@@ -47,6 +49,7 @@ export function Sheet({ title, isTall = false, action, header, footer, onClose, 
   useEffect(() => {
     Keyboard.dismiss()
     modalRef.current.present()
+    return () => Keyboard.dismiss()
   }, [])
 
   function handleDismiss() {
@@ -80,7 +83,7 @@ export function Sheet({ title, isTall = false, action, header, footer, onClose, 
           <IconButton icon='close' label='Close' onPress={onClose} />
         </View>
         {header}
-        <Scroller keyboardShouldPersistTaps='handled'>
+        <Scroller key={contentKey} keyboardShouldPersistTaps='handled'>
           <View style={[styles.content, !footer && { marginBottom: insets.bottom }]}>{children}</View>
         </Scroller>
         {footer && <Footer>{footer}</Footer>}

@@ -1,5 +1,6 @@
 import { getGenericName } from '../getGenericName'
-import { capitalize } from '../text'
+import { getRecipesByIngredientId } from '../getRecipesByIngredientId'
+import { capitalize, formatList } from '../text'
 import { applyExclusions, createExclusionMatcher } from './applyExclusions'
 import { getCoveredIngredientIds } from './getCoveredIngredientIds'
 
@@ -32,42 +33,44 @@ export function getExclusionLabel(exclusion, catalog) {
  * @param {Exclusion} exclusion
  * @param {IndexedCatalog} catalog
  * @returns {{ recipeCount: number, coveredNames: string[] }} How many catalog recipes the exclusion hides, and the other
- *   ingredients that it covers, those that a recipe uses first.
+ *   ingredients that it covers, the most used first.
  */
 export function describeCoverage(exclusion, catalog) {
-  const ownName = getExclusionName(exclusion, catalog)
-  const usedIds = new Set(catalog.recipes.flatMap(recipe => recipe.ingredients.map(row => row.ingredientId)))
+  const countUses = ingredientId => getRecipesByIngredientId(catalog).get(ingredientId)?.length ?? 0
   const coveredNames = [...getCoveredIngredientIds(exclusion, catalog)]
-    .sort((firstId, secondId) => usedIds.has(secondId) - usedIds.has(firstId))
+    .filter(ingredientId => ingredientId !== exclusion.value)
+    .sort((firstId, secondId) => countUses(secondId) - countUses(firstId))
     .map(value => getExclusionName({ kind: 'ingredient', value }, catalog))
-    .filter(name => name !== ownName)
 
   return { recipeCount: applyExclusions(catalog.recipes, [exclusion], catalog).hiddenCount, coveredNames }
+}
+
+function formatSentence(opening, names, ending = '') {
+  return names.length > 0 ? [`${opening} ${formatList(names)}${ending}.`] : []
 }
 
 /**
  * @param {import('../catalog').Recipe} recipe
  * @param {Exclusion[]} exclusions
  * @param {IndexedCatalog} catalog
- * @returns {{
- *   ingredientConflicts: { exclusionName: string, ingredientNames: string[] }[],
- *   tagNames: string[],
- *   unverifiedNames: string[],
- * }} Why lists hide the recipe. All three arrays are empty for a visible recipe.
+ * @returns {string} Why lists hide the recipe, naming its ingredients. Empty for a visible recipe.
  */
-export function findConflicts(recipe, exclusions, catalog) {
-  const { findExcludedTagIds, isRowUnverified } = createExclusionMatcher(exclusions, catalog)
-  const getRowName = row => row.name ?? getExclusionName({ kind: 'ingredient', value: row.ingredientId }, catalog)
+export function getExclusionWarning(recipe, exclusions, catalog) {
+  const { isRowCovered, isRowUnverified, findExcludedTagIds } = createExclusionMatcher(exclusions, catalog)
+  const getName = exclusion => getExclusionName(exclusion, catalog)
+  const getRowName = row => row.name ?? getName({ kind: 'ingredient', value: row.ingredientId })
   const findRowNames = predicate => [...new Set(recipe.ingredients.filter(predicate).map(getRowName))]
+  const coversRow = exclusion => recipe.ingredients.some(createExclusionMatcher([exclusion], catalog).isRowCovered)
 
-  return {
-    ingredientConflicts: exclusions
-      .map(exclusion => ({
-        exclusionName: getExclusionName(exclusion, catalog),
-        ingredientNames: findRowNames(createExclusionMatcher([exclusion], catalog).isRowCovered),
-      }))
-      .filter(({ ingredientNames }) => ingredientNames.length > 0),
-    tagNames: findExcludedTagIds(recipe).map(value => getExclusionName({ kind: 'tag', value }, catalog)),
-    unverifiedNames: findRowNames(isRowUnverified),
-  }
+  const excludedNames = [
+    ...exclusions.filter(coversRow).map(getName),
+    ...findExcludedTagIds(recipe).map(value => `${getName({ kind: 'tag', value })} recipes`),
+  ]
+  const unverifiedNames = findRowNames(row => isRowUnverified(row) && !isRowCovered(row)).map(name => `“${name}”`)
+
+  return [
+    ...formatSentence('You excluded', excludedNames),
+    ...formatSentence('This recipe has', findRowNames(isRowCovered)),
+    ...formatSentence('We can’t check', unverifiedNames, ' for allergens'),
+  ].join(' ')
 }

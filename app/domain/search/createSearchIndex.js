@@ -2,6 +2,7 @@ import memoizeOne from 'memoize-one'
 import SearchableMap from 'minisearch/SearchableMap'
 import { getLineageIds, indexCatalog } from '../catalog'
 import { applyExclusions } from '../exclusions/applyExclusions'
+import { getRecipesByIngredientId } from '../getRecipesByIngredientId'
 import { groupByKeys } from '../groupByKeys'
 import { memoizeByCatalog } from '../memoizeByCatalog'
 import { KEYWORDS } from './query/keywords'
@@ -83,7 +84,7 @@ export function createSearchIndex(rawCatalog) {
     recipeNamesByWord,
     vocabularyByWord,
     ingredientsByAncestorId: groupByKeys(catalog.ingredients, ({ id }) => getLineageIds(id, catalog.ingredientsById)),
-    recipesByIngredientId: groupByKeys(catalog.recipes, recipe => recipe.ingredients.map(row => row.ingredientId)),
+    recipesByIngredientId: getRecipesByIngredientId(catalog),
     // One search applies two lists, the saved exclusions and the query's own, so each has its own cache.
     getVisibleRecipes: createVisibleRecipesGetter(catalog),
     getRecipesAfterNegation: createVisibleRecipesGetter(catalog),

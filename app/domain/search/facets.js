@@ -3,7 +3,7 @@
  * @typedef {Record<string, Record<string, number>>} FacetCounts Recipe count by facet and value; a zero is omitted.
  */
 
-const MAX_TIME_OPTIONS_MIN = [20, 30, 45, 60, 120]
+const MAX_TIME_OPTIONS_MIN = [30, 45, 60, 120]
 
 const VALUE_GETTERS = {
   diet: recipe => recipe.dietTags,

@@ -27,6 +27,10 @@ export function hasFilter(filters, { facet, value }) {
   return filters[facet]?.includes(value) ?? false
 }
 
+export function isOnlyValue(filters, filter) {
+  return hasFilter(filters, filter) && filters[filter.facet].length === 1
+}
+
 function addFilter(filters, { facet, value }) {
   const keptValues = isLimitFacet(facet) ? [] : (filters[facet] ?? [])
   return { ...filters, [facet]: [...new Set([...keptValues, value])] }

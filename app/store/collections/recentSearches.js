@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from 'zod'
 
 /** Submitted searches, newest first. */
 export const recentSearchesCollection = {

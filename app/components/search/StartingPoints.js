@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native'
+import { StyleSheet } from 'react-native'
+import { addFilters } from '../../domain/search/filters'
+import { listFacetOptions } from '../../domain/search/listFacetOptions'
+import { formatCount } from '../../domain/text'
+import { useSearchPreviews } from '../../hooks/search/useSearchPreviews'
+import { useCatalog } from '../../hooks/useCatalog'
+import * as spacing from '../../style/spacing'
+import { Chip, ChipGroup } from '../core/Chip'
+import { ScrollContent } from '../core/ScrollContent'
+import { Section } from '../core/Section'
+import { TextButton } from '../core/TextButton'
+import { Tile, TileGrid } from '../core/Tile'
+import { CatalogPhoto } from '../recipe/CatalogPhoto'
+import { RecentSearches } from './RecentSearches'
+import { SearchToolbar } from './SearchToolbar'
+
+// Each is run as typed text, so it also shows what the field understands.
+const EXAMPLE_QUERIES = ['Under 30 min', 'Spicy dinner', 'Grilled steak', 'Gluten-free soup']
+const INGREDIENT_QUERIES = {
+  'Start with a cut': [
+    'Ground beef',
+    'Chuck',
+    'Sirloin',
+    'Flank steak',
+    'Ribeye',
+    'Skirt steak',
+    'Brisket',
+    'Short ribs',
+    'Tenderloin',
+    'Shank',
+  ],
+  'Or what you have': [
+    'Potatoes',
+    'Rice',
+    'Pasta',
+    'Noodles',
+    'Eggs',
+    'Tomatoes',
+    'Bell peppers',
+    'Carrots',
+    'Mushrooms',
+    'Cheese',
+    'Ginger',
+    'Coconut milk',
+  ],
+}
+
+function ExampleSearches({ onSubmit }) {
+  const previews = useSearchPreviews(EXAMPLE_QUERIES, 'recipe')
+
+  if (previews.length === 0) {
+    return null
+  }
+  return (
+    <Section title='Try searching for'>
+      <TileGrid>
+        {previews.map(({ query, recipeCount, coverRecipe }) => (
+          <Tile
+            key={query}
+            title={query}
+            subtitle={formatCount(recipeCount, 'recipe')}
+            onPress={() => onSubmit({ query })}
+          >
+            <CatalogPhoto item={coverRecipe} style={styles.tilePhoto} />
+          </Tile>
+        ))}
+      </TileGrid>
+    </Section>
+  )
+}
+
+/** @param {{ options: { label: string, recipeCount: number }[] }} props */
+function ChipSection({ title, options, onSelect }) {
+  if (options.length === 0) {
+    return null
+  }
+  return (
+    <Section title={title}>
+      <ChipGroup>
+        {options.map(option => (
+          <Chip
+            key={option.label}
+            aria-label={`${option.label}, ${formatCount(option.recipeCount, 'recipe')}`}
+            label={option.label}
+            count={option.recipeCount}
+            onPress={() => onSelect(option)}
+          />
+        ))}
+      </ChipGroup>
+    </Section>
+  )
+}
+
+function IngredientSection({ title, queries, onSubmit }) {
+  const options = useSearchPreviews(queries, 'ingredient').map(preview => ({ ...preview, label: preview.query }))
+  return <ChipSection title={title} options={options} onSelect={({ query }) => onSubmit({ query })} />
+}
+
+function CuisineSection({ facetCounts, onSubmit }) {
+  const options = listFacetOptions('cuisine', { catalog: useCatalog(), filters: {}, facetCounts })
+    .filter(({ recipeCount }) => recipeCount > 0)
+    .sort((first, second) => second.recipeCount - first.recipeCount)
+  const handleSelect = ({ filter }) => onSubmit({ query: '', filters: addFilters({}, [filter]) })
+
+  return <ChipSection title='By cuisine' options={options} onSelect={handleSelect} />
+}
+
+/**
+ * What the Search screen shows before there is a query or a filter.
+ *
+ * @param {{ search: import('../../hooks/search/useSearch').Search }} props
+ */
+export function StartingPoints({ search, onSubmit }) {
+  const navigation = useNavigation()
+
+  return (
+    <ScrollContent keyboardDismissMode='on-drag' contentStyle={styles.content}>
+      <SearchToolbar search={search} style={styles.toolbar}>
+        <TextButton label='All recipes' onPress={() => navigation.navigate('RecipeList', {})} />
+      </SearchToolbar>
+      <RecentSearches onSubmit={onSubmit} />
+      {search.criteria.searchMode === 'recipe' ? (
+        <>
+          <ExampleSearches onSubmit={onSubmit} />
+          <CuisineSection facetCounts={search.result.facetCounts} onSubmit={onSubmit} />
+        </>
+      ) : (
+        Object.entries(INGREDIENT_QUERIES).map(([title, queries]) => (
+          <IngredientSection key={title} title={title} queries={queries} onSubmit={onSubmit} />
+        ))
+      )}
+    </ScrollContent>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.sm },
+  toolbar: { marginBottom: -spacing.gutter },
+  tilePhoto: { aspectRatio: 3 / 2 },
+})

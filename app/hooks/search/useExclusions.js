@@ -1,0 +1,34 @@
+import { useToast } from '../../context/ToastContext'
+import { isSameExclusion } from '../../domain/exclusions/applyExclusions'
+import { getExclusionName } from '../../domain/exclusions/describeExclusions'
+import { exclusionsCollection } from '../../store/collections/exclusions'
+import { useCatalog } from '../useCatalog'
+import { useCollection } from '../useCollection'
+
+function omitExclusion(exclusions, omittedExclusion) {
+  return exclusions.filter(exclusion => !isSameExclusion(exclusion, omittedExclusion))
+}
+
+/** The saved exclusions, newest first. */
+export function useExclusions() {
+  const [exclusions, updateExclusions] = useCollection(exclusionsCollection)
+  const catalog = useCatalog()
+  const showToast = useToast()
+
+  function isExcluded(exclusion) {
+    return exclusions.some(savedExclusion => isSameExclusion(savedExclusion, exclusion))
+  }
+
+  function addExclusion(exclusion) {
+    return updateExclusions(stored => [exclusion, ...omitExclusion(stored, exclusion)])
+  }
+
+  async function removeExclusion(exclusion) {
+    if (await updateExclusions(stored => omitExclusion(stored, exclusion))) {
+      const undoAction = { label: 'Undo', onPress: () => addExclusion(exclusion) }
+      showToast(`No longer excluding ${getExclusionName(exclusion, catalog)}`, undoAction)
+    }
+  }
+
+  return { exclusions, isExcluded, addExclusion, removeExclusion }
+}
