@@ -1,6 +1,8 @@
+import { shiftDate } from '../../app/domain/plan/dates'
+import { MEAL_SLOTS } from '../../app/domain/plan/entries'
+import { formatLine } from '../../app/domain/shopping/format'
 import { createRecipeLines, createTextLine } from '../../app/domain/shopping/lines'
 import { addLines } from '../../app/domain/shopping/merge'
-import { formatLine } from '../../app/domain/shopping/sections'
 import { catalog } from './catalog'
 import { buildIngredientRow, buildRecipe } from './factories'
 
@@ -20,8 +22,17 @@ export function buildShoppingList(...recipes) {
   return recipes.reduce((lines, recipe) => addRecipe(lines, recipe), [])
 }
 
+export function buildCatalogList(...recipeIds) {
+  return buildShoppingList(...recipeIds.map(recipeId => catalog.recipesById.get(recipeId)))
+}
+
 export function buildTextLine(text, overrides) {
   return { ...createTextLine(text, { id: text, catalog }), ...overrides }
+}
+
+/** @returns Free-text lines labelled "Item 1", "Item 2" and so on. */
+export function buildNumberedLines(lineCount) {
+  return Array.from({ length: lineCount }, (_, index) => buildTextLine(`Item ${index + 1}`))
 }
 
 export function formatLines(lines, options) {
@@ -38,6 +49,28 @@ export function buildPlanEntry(overrides) {
     servings: 4,
     ...overrides,
   }
+}
+
+/** @param {[date: string, slot: string, recipeId: string, servings?: number][]} meals */
+export function buildMenuPlan(...meals) {
+  return meals.map(([date, slot, recipeId, servings]) => {
+    const recipe = catalog.recipesById.get(recipeId)
+    return {
+      id: `${date}-${slot}`,
+      date,
+      slot,
+      recipeId,
+      recipeName: recipe.name,
+      servings: servings ?? recipe.servings,
+    }
+  })
+}
+
+/** @returns A plan with every slot filled, cycling through the catalog. */
+export function buildFullPlan(firstDate, dayCount) {
+  const dates = Array.from({ length: dayCount }, (_, dayIndex) => shiftDate(firstDate, dayIndex))
+  const slots = dates.flatMap(date => MEAL_SLOTS.map(slot => [date, slot]))
+  return slots.flatMap((slot, index) => buildMenuPlan([...slot, catalog.recipes[index % catalog.recipes.length].id]))
 }
 
 export function buildPantry(...ingredientIds) {

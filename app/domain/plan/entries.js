@@ -6,9 +6,17 @@
  * @property {string} recipeId
  * @property {string} recipeName Shown if the recipe leaves the catalog.
  * @property {number} servings
+ *
+ * @typedef {object} Meal
+ * @property {PlanEntry} entry
+ * @property {import('../catalog').Recipe | undefined} recipe Undefined once a catalog update has removed it.
  */
 
 export const MEAL_SLOTS = ['breakfast', 'lunch', 'dinner', 'snack']
+
+export function getDefaultSlot({ mealTimes }) {
+  return mealTimes.length === 0 || mealTimes.includes('dinner') ? 'dinner' : mealTimes[0]
+}
 
 /** @returns {PlanEntry | undefined} */
 export function findEntry(entries, { date, slot }) {

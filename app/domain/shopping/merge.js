@@ -55,22 +55,26 @@ export function addLines(lines, newLines) {
 
 /**
  * Replaces the quantities that were added for dates by those of meals. A line that is still needed keeps its index,
- * and stays checked unless its total increases.
+ * and stays checked unless its total increases. A meal whose recipe left the catalog keeps its listed quantities.
  *
  * @param {import('./lines').ShoppingLine[]} lines
  * @param {object} options
  * @param {string[]} options.dates
- * @param {{ entry: import('../plan/entries').PlanEntry, recipe: import('../catalog').Recipe }[]} options.meals
+ * @param {import('../plan/entries').Meal[]} options.meals
  * @param {import('../catalog').IndexedCatalog} options.catalog
  */
 export function replacePlannedLines(lines, { dates, meals, catalog }) {
   const plannedLines = meals.flatMap(({ entry, recipe }) =>
-    createRecipeLines(recipe, { catalog, servings: entry.servings, planDate: entry.date }),
+    recipe ? createRecipeLines(recipe, { catalog, servings: entry.servings, planDate: entry.date }) : [],
   )
   const plannedLineIds = new Set(plannedLines.map(line => line.id))
+  const unavailableEntries = meals.filter(meal => !meal.recipe).map(meal => meal.entry)
+  const isKept = ({ planDate, recipeId }) =>
+    !dates.includes(planDate) ||
+    unavailableEntries.some(entry => entry.date === planDate && entry.recipeId === recipeId)
 
   const remainingLines = lines.flatMap(line => {
-    const recipeQuantities = line.recipeQuantities.filter(({ planDate }) => !dates.includes(planDate))
+    const recipeQuantities = line.recipeQuantities.filter(isKept)
     const isNeeded = recipeQuantities.length > 0 || isTextLine(line) || plannedLineIds.has(line.id)
     return isNeeded ? [{ ...line, recipeQuantities }] : []
   })

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from 'zod'
 import { MEAL_SLOTS } from '../../domain/plan/entries'
 
 const entrySchema = z.object({
@@ -7,7 +7,7 @@ const entrySchema = z.object({
   slot: z.enum(MEAL_SLOTS),
   recipeId: z.string(),
   recipeName: z.string(),
-  servings: z.int().check(z.positive()),
+  servings: z.int().positive(),
 })
 
 export const menuPlanCollection = { name: 'menuPlan', version: 1, schema: z.array(entrySchema), defaultValue: [] }

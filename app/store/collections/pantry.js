@@ -1,4 +1,4 @@
-import * as z from 'zod/mini'
+import * as z from 'zod'
 
 const itemSchema = z.object({ ingredientId: z.string(), name: z.string(), addedAt: z.iso.datetime() })
 

@@ -1,19 +1,19 @@
-import * as z from 'zod/mini'
+import * as z from 'zod'
 
 const recipeQuantitySchema = z.object({
   recipeId: z.string(),
   recipeName: z.string(),
-  planDate: z.nullable(z.iso.date()),
-  quantity: z.nullable(z.number()),
+  planDate: z.iso.date().nullable(),
+  quantity: z.number().nullable(),
   isScaled: z.boolean(),
 })
 
 const lineSchema = z.object({
   id: z.string(),
-  ingredientId: z.nullable(z.string()),
+  ingredientId: z.string().nullable(),
   label: z.string(),
   aisle: z.string(),
-  unit: z.nullable(z.string()),
+  unit: z.string().nullable(),
   checked: z.boolean(),
   recipeQuantities: z.array(recipeQuantitySchema),
 })

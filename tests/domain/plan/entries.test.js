@@ -1,4 +1,5 @@
 import {
+  getDefaultSlot,
   getEntriesOnDates,
   putEntry,
   removeEntry,
@@ -46,4 +47,12 @@ test('restoreEntry keeps an entry that was added to another slot since', () => {
 
 test('restoreEntry does not overwrite a slot that was filled since', () => {
   expect(restoreEntry([NEW_MONDAY_DINNER], MONDAY_DINNER)).toEqual([NEW_MONDAY_DINNER])
+})
+
+test.each([
+  [['lunch', 'dinner'], 'dinner'],
+  [['breakfast', 'lunch'], 'breakfast'],
+  [[], 'dinner'],
+])('the default slot for mealTimes %j is %s', (mealTimes, expectedSlot) => {
+  expect(getDefaultSlot({ mealTimes })).toBe(expectedSlot)
 })

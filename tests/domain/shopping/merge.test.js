@@ -142,6 +142,14 @@ describe('replacePlannedLines', () => {
     expect(formatLines(addWeek(lines, [buildMeal(SATAY)]))).toEqual(['2 tbsp soy sauce'])
   })
 
+  test('keeps the listed quantities of a meal whose recipe left the catalog', () => {
+    const meal = buildMeal(STEAK)
+
+    const lines = addWeek(addWeek([], [meal]), [{ ...meal, recipe: undefined }])
+
+    expect(formatLines(lines)).toEqual(['500 g flank steak'])
+  })
+
   test('keeps the index of a line that is still needed', () => {
     const lines = [...addWeek([], [buildMeal(STEAK)]), buildTextLine('Foil')]
 

@@ -1,0 +1,60 @@
+import { useState } from 'react'
+import { formatSlot } from '../../domain/plan/dates'
+import { usePlanEdits } from '../../hooks/plan/usePlanEdits'
+import { useShowRecipe } from '../../hooks/useShowRecipe'
+import { Button } from '../core/Button'
+import { Notice } from '../core/Notice'
+import { Row } from '../core/Row'
+import { RowGroup } from '../core/RowGroup'
+import { Sheet } from '../core/Sheet'
+import { RecipeRow } from '../recipe/RecipeRow'
+import { ServingsStepper } from '../recipe/ServingsStepper'
+
+function RecipeControls({ entry, recipe, onOpen }) {
+  const { changeServings } = usePlanEdits()
+  // Ahead of the stored value while a write is pending, so that quick presses all count.
+  const [servings, setServings] = useState(entry.servings)
+
+  async function handleServingsChange(nextServings) {
+    setServings(nextServings)
+    if (!(await changeServings(entry, nextServings))) {
+      setServings(entry.servings)
+    }
+  }
+
+  return (
+    <>
+      <RecipeRow recipe={recipe} onPress={onOpen} />
+      <ServingsStepper servings={servings} onChange={handleServingsChange} />
+    </>
+  )
+}
+
+export function MealOptionsSheet({ meal: { entry, recipe }, onReplace, onRemove, onClose }) {
+  const showRecipe = useShowRecipe()
+
+  function closeAndRun(action) {
+    onClose()
+    action(entry)
+  }
+
+  const handleOpen = () => closeAndRun(() => showRecipe(recipe, entry.servings))
+
+  return (
+    <Sheet
+      title={formatSlot(entry)}
+      footer={recipe && <Button label='Open recipe' onPress={handleOpen} />}
+      onClose={onClose}
+    >
+      {recipe ? (
+        <RecipeControls entry={entry} recipe={recipe} onOpen={handleOpen} />
+      ) : (
+        <Notice tone='warning'>{entry.recipeName} is no longer in the cookbook.</Notice>
+      )}
+      <RowGroup>
+        <Row icon='swap-horizontal' label='Replace recipe' onPress={() => closeAndRun(onReplace)} />
+        <Row icon='trash-can-outline' label='Remove from plan' isDestructive onPress={() => closeAndRun(onRemove)} />
+      </RowGroup>
+    </Sheet>
+  )
+}

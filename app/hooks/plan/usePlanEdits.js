@@ -1,0 +1,49 @@
+import { useServices } from '../../context/ServicesContext'
+import { useToast } from '../../context/ToastContext'
+import { formatSlot } from '../../domain/plan/dates'
+import { findEntry, putEntry, removeEntry, restoreEntry, setEntryServings } from '../../domain/plan/entries'
+import { menuPlanCollection } from '../../store/collections/menuPlan'
+import { useCollection } from '../useCollection'
+import { useSaveRecipeCopy } from '../useSaveRecipeCopy'
+
+export function usePlanEdits() {
+  const { haptics, ids } = useServices().adapters
+  const [entries, updateEntries] = useCollection(menuPlanCollection)
+  const saveRecipeCopy = useSaveRecipeCopy()
+  const showToast = useToast()
+
+  function offerUndo(message, revertChange) {
+    showToast(message, { label: 'Undo', onPress: () => updateEntries(revertChange) })
+  }
+
+  async function planMeal(recipe, { date, slot, servings = recipe.servings }) {
+    const entry = { id: ids.createId(), date, slot, recipeId: recipe.id, recipeName: recipe.name, servings }
+    const replacedEntry = findEntry(entries, entry)
+    const isSaved = (await saveRecipeCopy(recipe)) && (await updateEntries(stored => putEntry(stored, entry)))
+    if (!isSaved) {
+      return
+    }
+
+    haptics.signalSuccess()
+    if (replacedEntry) {
+      offerUndo(`Replaced ${replacedEntry.recipeName}`, stored =>
+        restoreEntry(removeEntry(stored, entry.id), replacedEntry),
+      )
+    } else {
+      showToast(`Planned for ${formatSlot(entry)}`)
+    }
+  }
+
+  async function removeMeal(entry) {
+    haptics.signalSelection()
+    if (await updateEntries(stored => removeEntry(stored, entry.id))) {
+      offerUndo(`Removed ${entry.recipeName}`, stored => restoreEntry(stored, entry))
+    }
+  }
+
+  function changeServings(entry, servings) {
+    return updateEntries(stored => setEntryServings(stored, entry.id, servings))
+  }
+
+  return { planMeal, removeMeal, changeServings }
+}

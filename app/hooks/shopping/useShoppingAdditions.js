@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native'
+import { useServices } from '../../context/ServicesContext'
+import { useToast } from '../../context/ToastContext'
+import { createRecipeLines, createTextLine } from '../../domain/shopping/lines'
+import { addLines, replacePlannedLines } from '../../domain/shopping/merge'
+import { formatCount } from '../../domain/text'
+import { shoppingListCollection } from '../../store/collections/shoppingList'
+import { useCatalog } from '../useCatalog'
+import { useCollectionUpdate } from '../useCollection'
+
+export function useShoppingAdditions() {
+  const { haptics, ids } = useServices().adapters
+  const navigation = useNavigation()
+  const catalog = useCatalog()
+  const updateLines = useCollectionUpdate(shoppingListCollection)
+  const showToast = useToast()
+
+  async function saveAddition(applyChange, message) {
+    if (await updateLines(applyChange)) {
+      haptics.signalSuccess()
+      showToast(message, { label: 'View', onPress: () => navigation.popTo('Tabs', { screen: 'Shopping' }) })
+    }
+  }
+
+  /** @param {{ rows: import('../../domain/catalog').RecipeIngredient[], servings?: number }} options */
+  function addRecipe(recipe, options) {
+    const newLines = createRecipeLines(recipe, { catalog, ...options })
+    const message = `Added ${formatCount(newLines.length, 'item')} to your list`
+    return saveAddition(lines => addLines(lines, newLines), message)
+  }
+
+  function addWeek({ dates, meals }) {
+    const addedCount = meals.filter(meal => meal.recipe).length
+    const partialPrefix = addedCount < meals.length ? `${addedCount} of ` : ''
+    const message = `Added ${partialPrefix}${formatCount(meals.length, 'meal')} to your list`
+    return saveAddition(lines => replacePlannedLines(lines, { dates, meals, catalog }), message)
+  }
+
+  /** @returns {Promise<string | null>} The id of the new line, or null after a failed write. */
+  async function addText(text) {
+    const line = createTextLine(text, { id: ids.createId(), catalog })
+    if (!(await updateLines(lines => addLines(lines, [line])))) {
+      return null
+    }
+    showToast(`Added ${line.label}`)
+    return line.id
+  }
+
+  return { addRecipe, addWeek, addText }
+}

@@ -1,0 +1,38 @@
+import { buildMenuPlan } from '../../tests/support/planning'
+import { openApp, openTab, pressButton } from './app'
+
+/** Noon on Monday. With the locale en-GB, that day starts the week. */
+export const MONDAY_NOON = '2027-01-11T12:00:00Z'
+
+export const WEEK_PLAN = buildMenuPlan(
+  ['2027-01-11', 'lunch', 'beef-pho'],
+  ['2027-01-11', 'dinner', 'mongolian-beef'],
+  ['2027-01-12', 'breakfast', 'corned-beef-hash'],
+  ['2027-01-12', 'dinner', 'taiwanese-beef-noodle-soup'],
+  ['2027-01-13', 'dinner', 'beef-tamales'],
+  ['2027-01-13', 'snack', 'beef-satay'],
+)
+
+export async function openShoppingList(page, shoppingList) {
+  await openApp(page, { stored: { shoppingList } })
+  await openTab(page, 'Shopping')
+}
+
+export async function openPlanner(page, stored) {
+  await page.clock.setSystemTime(MONDAY_NOON)
+  await openApp(page, { stored })
+  await openTab(page, 'Planner')
+}
+
+export async function openCookWith(page, stored) {
+  await openApp(page, { stored })
+  await pressButton(page, /^Cook With/)
+}
+
+export function getCheckbox(page, name) {
+  return page.getByRole('checkbox', { name, exact: true })
+}
+
+export function getDragHandle(page, name) {
+  return page.getByRole('button', { name: `Move or remove ${name}`, exact: true })
+}
