@@ -1,6 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
 import { NavigationContainer } from '@react-navigation/native'
-import { QueryClientProvider } from '@tanstack/react-query'
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { Portal, ThemeProvider } from 'react-native-paper'
@@ -31,13 +31,16 @@ export function AppProviders({ services, initialNavigationState, children }) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>
-            <QueryClientProvider client={services.queryClient}>
+            <PersistQueryClientProvider
+              client={services.queryClient}
+              persistOptions={services.serverCache.persistOptions}
+            >
               <ThemeProvider theme={componentTheme}>
                 <NavigationContainer theme={navigationTheme} initialState={initialNavigationState}>
                   <OverlayProviders>{children}</OverlayProviders>
                 </NavigationContainer>
               </ThemeProvider>
-            </QueryClientProvider>
+            </PersistQueryClientProvider>
           </ServicesContext>
         </KeyboardProvider>
       </SafeAreaProvider>

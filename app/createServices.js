@@ -1,6 +1,11 @@
 import catalogSnapshot from '../assets/catalog/catalog.json'
 import { createApiClient } from './api/createApiClient'
 import { catalogImages } from './generated/catalogImages'
+import { createDraftStore } from './store/community/createDraftStore'
+import { createItemSender } from './store/community/createItemSender'
+import { createOutbox } from './store/community/createOutbox'
+import { createServerCache } from './store/community/createServerCache'
+import { createSessionStore } from './store/community/createSessionStore'
 import { createCatalogStore } from './store/createCatalogStore'
 import { createCollectionStore } from './store/createCollectionStore'
 import { createImageStore } from './store/createImageStore'
@@ -16,11 +21,20 @@ import { createQueryClient } from './store/createQueryClient'
  */
 export function createServices({ adapters, apiBaseUrl, bundledCatalog = catalogSnapshot }) {
   const { storage } = adapters
-  const apiClient = createApiClient(apiBaseUrl)
+  const apiClient = createApiClient(apiBaseUrl, {
+    getToken: () => session.getSession().token,
+    onTokenRefused: token => session.handleRefusedToken(token),
+  })
   const queryClient = createQueryClient(adapters)
   const collections = createCollectionStore({ storage, queryClient })
   const images = createImageStore({ bundledImages: catalogImages, files: adapters.imageFiles, apiClient })
   const catalogStore = createCatalogStore({ bundledCatalog, storage, images, apiClient, queryClient })
 
-  return { adapters, apiClient, queryClient, collections, images, catalogStore }
+  const session = createSessionStore({ apiClient, tokenStore: adapters.tokenStore, collections })
+  const serverCache = createServerCache({ apiClient, queryClient, storage })
+  const drafts = createDraftStore({ adapters, collections })
+  const sendItem = createItemSender({ adapters, apiClient, drafts, serverCache })
+  const outbox = createOutbox({ drafts, session, sendItem })
+
+  return { adapters, apiClient, queryClient, collections, images, catalogStore, session, serverCache, drafts, outbox }
 }

@@ -2,6 +2,7 @@ import { appState } from '../app/adapters/appState'
 import { ids } from '../app/adapters/ids'
 import { locale } from '../app/adapters/locale'
 import { storage } from '../app/adapters/storage'
+import { createCommunityStandIns } from './adapters/community'
 import { createCookingStandIns } from './adapters/cooking'
 import { createFileDirectoryStandIn } from './adapters/files'
 import { networkStandIn } from './adapters/network'
@@ -25,6 +26,7 @@ export function createServiceOptions() {
       network: networkStandIn,
       imageFiles: createFileDirectoryStandIn('images'),
       ...createCookingStandIns(),
+      ...createCommunityStandIns(),
     },
   }
 }

@@ -1,4 +1,5 @@
 import { appState } from './appState'
+import { createCommunityAdapters } from './community'
 import { createCookingAdapters } from './cooking'
 import { createFileDirectory } from './files'
 import { haptics } from './haptics'
@@ -21,5 +22,6 @@ export function createDeviceAdapters() {
     network: createNetwork(),
     imageFiles: createFileDirectory('images'),
     ...createCookingAdapters(),
+    ...createCommunityAdapters(),
   }
 }

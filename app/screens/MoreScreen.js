@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native'
+import { ShareSection } from '../components/community/ShareSection'
 import { Header } from '../components/core/Header'
 import { IconButton } from '../components/core/IconButton'
 import { Photo } from '../components/core/Photo'
@@ -14,6 +15,7 @@ import * as colors from '../style/colors'
 const TILES = [
   { title: 'Bookmarks', routeName: 'Bookmarks', image: artwork.curry },
   { title: 'Cook With', routeName: 'CookWith', image: artwork.stuffedPeppers },
+  { title: 'Community', routeName: 'Community', image: artwork.empanadas },
   { title: 'Appliances', routeName: 'Appliances', image: artwork.dutchOven },
 ]
 
@@ -48,6 +50,7 @@ export function MoreScreen({ navigation }) {
             />
           </RowGroup>
         </LabeledSection>
+        <ShareSection />
       </ScrollContent>
     </Screen>
   )

@@ -1,3 +1,6 @@
+import { AccountSetting } from '../components/account/AccountSetting'
+import { DataSetting } from '../components/account/DataSetting'
+import { BlockedAuthorsSetting } from '../components/community/BlockedAuthorsSetting'
 import { SpeechRateSetting } from '../components/cooking/SpeechRateSetting'
 import { Header } from '../components/core/Header'
 import { Screen } from '../components/core/Screen'
@@ -10,9 +13,12 @@ export function SettingsScreen() {
     <Screen>
       <Header title='Settings' />
       <ScrollContent>
+        <AccountSetting />
         <UnitsSetting />
         <SpeechRateSetting />
         <CatalogSetting />
+        <BlockedAuthorsSetting />
+        <DataSetting />
       </ScrollContent>
     </Screen>
   )

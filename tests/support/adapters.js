@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto'
+import { createObservable } from '../../app/store/createObservable'
+import { createFakeCommunityAdapters } from './communityAdapters'
 import { createFakeCookingAdapters } from './cookingAdapters'
 
 const MAX_READABLE_ROW_BYTES = 2_000_000
@@ -42,23 +44,6 @@ export function createFakeFileDirectory() {
   }
 }
 
-function createObservable(initialValue) {
-  const listeners = new Set()
-  let value = initialValue
-
-  return {
-    getValue: () => value,
-    setValue(nextValue) {
-      value = nextValue
-      listeners.forEach(listener => listener(value))
-    },
-    subscribe(listener) {
-      listeners.add(listener)
-      return () => listeners.delete(listener)
-    },
-  }
-}
-
 function createFakeNetwork() {
   const isOnline = createObservable(true)
 
@@ -87,6 +72,8 @@ export function createFakeAdapters() {
     storage: createFakeStorage(),
     network: createFakeNetwork(),
     imageFiles: createFakeFileDirectory(),
+    photoFiles: createFakeFileDirectory(),
     ...createFakeCookingAdapters(),
+    ...createFakeCommunityAdapters(),
   }
 }

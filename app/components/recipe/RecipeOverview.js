@@ -5,17 +5,20 @@ import { getTagNames, hasNutrition } from '../../domain/recipeLabels'
 import { formatMinutes } from '../../domain/text'
 import { useCatalog } from '../../hooks/useCatalog'
 import * as spacing from '../../style/spacing'
+import { RecipeAuthor } from '../community/RecipeAuthor'
 import { Chip, ChipGroup } from '../core/Chip'
 import { Introduction } from '../core/Introduction'
 import { ExclusionBanner } from '../exclusions/ExclusionBanner'
 import { Cookware } from './Cookware'
 import { NutritionCard } from './NutritionCard'
 
-export const RecipeOverview = memo(function RecipeOverview({ recipe }) {
+/** @param {{ byline?: React.ReactNode }} props byline replaces the author row of a community recipe. */
+export const RecipeOverview = memo(function RecipeOverview({ recipe, byline }) {
   const navigation = useNavigation()
   const catalog = useCatalog()
   const appliances = recipe.applianceIds.flatMap(applianceId => catalog.appliancesById.get(applianceId) ?? [])
-  const origins = recipe.source === 'community' ? ['Community'] : getTagNames([recipe.cuisine], catalog)
+  const isCommunity = recipe.source === 'community'
+  const origins = isCommunity ? ['Community'] : getTagNames([recipe.cuisine], catalog)
 
   return (
     <View style={styles.overview}>
@@ -24,6 +27,7 @@ export const RecipeOverview = memo(function RecipeOverview({ recipe }) {
         title={recipe.name}
         description={recipe.description}
       />
+      {isCommunity && (byline ?? <RecipeAuthor recipe={recipe} />)}
       <ExclusionBanner recipe={recipe} />
       <ChipGroup>
         <Chip icon='clock-outline' label={formatMinutes(recipe.timeMin)} />

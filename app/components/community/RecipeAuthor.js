@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { useSession } from '../../hooks/account/useSession'
+import { useBlockedAuthors } from '../../hooks/community/useBlockedAuthors'
+import * as colors from '../../style/colors'
+import { IconButton } from '../core/IconButton'
+import { Row } from '../core/Row'
+import { RowGroup } from '../core/RowGroup'
+import { Sheet } from '../core/Sheet'
+import { Byline } from './Byline'
+
+function SafetySheet({ recipe, onClose }) {
+  const navigation = useNavigation()
+  const { blockedAuthors, blockAuthor, unblockAuthor } = useBlockedAuthors()
+  const isBlocked = blockedAuthors.some(author => author.authorId === recipe.authorId)
+
+  function handleReport() {
+    onClose()
+    navigation.navigate('Report', { recipe })
+  }
+
+  function handleBlock() {
+    onClose()
+    blockAuthor(recipe)
+    navigation.goBack()
+  }
+
+  function handleUnblock() {
+    onClose()
+    unblockAuthor(recipe)
+  }
+
+  return (
+    <Sheet title='Something wrong?' onClose={onClose}>
+      <RowGroup>
+        <Row
+          icon='flag-outline'
+          label='Report this recipe'
+          description='A moderator will take a look'
+          onPress={handleReport}
+        />
+        {isBlocked ? (
+          <Row icon='account-check-outline' label={`Unblock ${recipe.authorName}`} onPress={handleUnblock} />
+        ) : (
+          <Row
+            icon='account-cancel-outline'
+            label={`Block ${recipe.authorName}`}
+            description='Hides their recipes from Community on this phone'
+            isDestructive
+            onPress={handleBlock}
+          />
+        )}
+      </RowGroup>
+    </Sheet>
+  )
+}
+
+/** The author of a published recipe, with report and block for everyone but that author. */
+export function RecipeAuthor({ recipe }) {
+  const isOwnRecipe = useSession().profile?.userId === recipe.authorId
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+
+  if (isOwnRecipe) {
+    return <Byline name={recipe.authorName} detail='You shared this recipe' />
+  }
+  return (
+    <Byline name={recipe.authorName} detail='Shared this recipe'>
+      <IconButton
+        icon='flag-outline'
+        label='Report or block'
+        color={colors.textSecondary}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <SafetySheet recipe={recipe} onClose={() => setIsSheetOpen(false)} />}
+    </Byline>
+  )
+}

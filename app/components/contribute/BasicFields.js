@@ -1,0 +1,73 @@
+import { useController } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
+import * as colors from '../../style/colors'
+import * as spacing from '../../style/spacing'
+import { LabeledSection } from '../core/Section'
+import { Text } from '../core/Text'
+import { TextField } from '../core/TextField'
+import { ServingsStepper } from '../recipe/ServingsStepper'
+import { FieldAnchor } from './FieldAnchor'
+
+function LabeledField({ name, label, style, ...fieldProps }) {
+  const { field, fieldState } = useController({ name })
+
+  return (
+    <FieldAnchor path={name} style={style}>
+      <LabeledSection label={label}>
+        <TextField
+          label={label}
+          value={field.value}
+          error={fieldState.error?.message}
+          returnKeyType='done'
+          onChangeText={field.onChange}
+          {...fieldProps}
+        />
+      </LabeledSection>
+    </FieldAnchor>
+  )
+}
+
+function ServingsField() {
+  const { field } = useController({ name: 'servings' })
+
+  return (
+    <View style={styles.servings}>
+      <LabeledSection label='Serves'>
+        <ServingsStepper servings={field.value} onChange={field.onChange} />
+      </LabeledSection>
+    </View>
+  )
+}
+
+export function BasicFields() {
+  const minutesSuffix = (
+    <Text color={colors.textSecondary} style={styles.suffix}>
+      min
+    </Text>
+  )
+
+  return (
+    <>
+      <LabeledField name='name' label='Recipe name' placeholder='What do you call it?' autoCapitalize='words' />
+      <View style={styles.row}>
+        <ServingsField />
+        <LabeledField
+          name='timeMin'
+          label='Total time'
+          accessibilityHint='In minutes'
+          inputMode='numeric'
+          accessory={minutesSuffix}
+          style={styles.time}
+        />
+      </View>
+      <LabeledField name='cookware' label='Cookware (optional)' placeholder='Such as wok, small saucepan' />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.gutter },
+  servings: { flexGrow: 1, minWidth: 190 },
+  time: { flexGrow: 1, flexBasis: 130 },
+  suffix: { marginRight: spacing.md },
+})

@@ -1,0 +1,98 @@
+import { memo, useRef, useState } from 'react'
+import { useController, useFormState } from 'react-hook-form'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { getGenericName } from '../../domain/getGenericName'
+import { capitalize } from '../../domain/text'
+import { useIngredientSuggestions } from '../../hooks/search/useIngredientSuggestions'
+import * as colors from '../../style/colors'
+import * as spacing from '../../style/spacing'
+import { FieldError } from '../core/FieldError'
+import { IconButton } from '../core/IconButton'
+import { TextField } from '../core/TextField'
+import { IngredientSuggestionList } from '../search/IngredientSuggestionList'
+import { UnitField } from './UnitField'
+
+const MAX_SUGGESTION_COUNT = 3
+// At the default text size. Where they do not fit side by side, the name takes a line of its own.
+const MIN_WIDTHS = { name: 124, quantity: 62, unit: 84 }
+
+function NameSuggestions({ text, onSelect }) {
+  const suggestions = useIngredientSuggestions(text).slice(0, MAX_SUGGESTION_COUNT)
+  const handleSelect = ingredient => onSelect(capitalize(getGenericName(ingredient)))
+  return <IngredientSuggestionList suggestions={suggestions} onSelect={handleSelect} />
+}
+
+export const IngredientFields = memo(function IngredientFields({ index, onRemove }) {
+  const path = `ingredients.${index}`
+  const label = `Ingredient ${index + 1}`
+  const { ref: nameRef, ...nameField } = useController({ name: `${path}.name` }).field
+  const quantityField = useController({ name: `${path}.quantity` }).field
+  const errors = useFormState({ name: path }).errors.ingredients?.[index] ?? {}
+  const quantityRef = useRef(null)
+  const [isNameFocused, setIsNameFocused] = useState(false)
+  const { fontScale } = useWindowDimensions()
+  const getSizing = key => ({ flexGrow: 1, flexShrink: 1, width: MIN_WIDTHS[key] * fontScale })
+
+  function handleSuggestion(name) {
+    nameField.onChange(name)
+    setIsNameFocused(false)
+    quantityRef.current.focus()
+  }
+
+  return (
+    <View style={styles.fields}>
+      <View style={styles.row}>
+        <TextField
+          ref={nameRef}
+          label={`${label} name`}
+          placeholder='Ingredient'
+          returnKeyType='next'
+          submitBehavior='submit'
+          value={nameField.value}
+          isInvalid={Boolean(errors.name)}
+          style={[getSizing('name'), styles.name]}
+          onChangeText={nameField.onChange}
+          onFocus={() => setIsNameFocused(true)}
+          onBlur={() => setIsNameFocused(false)}
+          onSubmitEditing={() => quantityRef.current.focus()}
+        />
+        <View style={styles.amount}>
+          <TextField
+            ref={quantityRef}
+            label={`${label} quantity`}
+            placeholder='Qty'
+            // The numeric keypads have no slash for fractions. Android shows its full keyboard for this type.
+            keyboardType='numbers-and-punctuation'
+            returnKeyType='done'
+            autoCorrect={false}
+            value={quantityField.value}
+            isInvalid={Boolean(errors.quantity)}
+            style={getSizing('quantity')}
+            onChangeText={quantityField.onChange}
+          />
+          <UnitField name={`${path}.unit`} label={`${label} unit`} style={getSizing('unit')} />
+          <IconButton
+            icon='close'
+            label={`Remove ingredient ${index + 1}`}
+            color={colors.textSecondary}
+            style={styles.removeButton}
+            onPress={() => onRemove(index)}
+          />
+        </View>
+      </View>
+      {Object.entries(errors).map(([key, error]) => (
+        <FieldError key={key} message={error?.message} />
+      ))}
+      {isNameFocused && <NameSuggestions text={nameField.value} onSelect={handleSuggestion} />}
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  // Takes nearly all of the spare width while it shares a line with the amount.
+  name: { flexGrow: 100 },
+  amount: { flexGrow: 1, flexDirection: 'row', gap: 6, maxWidth: '100%' },
+  removeButton: { marginLeft: -6, marginRight: -spacing.md },
+})

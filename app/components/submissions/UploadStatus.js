@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native'
+import { useServices } from '../../context/ServicesContext'
+import { formatClock } from '../../domain/cooking/timerText'
+import { useOutboxActivity } from '../../hooks/contribute/useOutbox'
+import { useSecondsUntil } from '../../hooks/useSecondsUntil'
+import * as spacing from '../../style/spacing'
+import { ProgressBar } from '../core/ProgressBar'
+import { Text } from '../core/Text'
+import { CardFooter } from './CardFooter'
+
+function RetryStatus({ retryAtMs }) {
+  const { outbox } = useServices()
+  const remainingSec = useSecondsUntil(retryAtMs)
+
+  return (
+    <CardFooter label='Couldn’t send it yet' action={{ label: 'Retry now', onPress: () => outbox.sendNow() }}>
+      <Text>Trying again in {formatClock(remainingSec)}</Text>
+    </CardFooter>
+  )
+}
+
+/** What the outbox is doing about a queued recipe. Offline it does nothing, and the screen's banner says so. */
+export function UploadStatus({ submissionId }) {
+  const { sendingId, progress, retryAtMs } = useOutboxActivity()
+
+  if (sendingId === submissionId) {
+    return (
+      <CardFooter label={`Sending… ${Math.round(progress * 100)}%`}>
+        <ProgressBar label='Upload progress' progress={progress} style={styles.progressBar} />
+      </CardFooter>
+    )
+  }
+  return retryAtMs ? <RetryStatus retryAtMs={retryAtMs} /> : null
+}
+
+const styles = StyleSheet.create({
+  progressBar: { marginVertical: spacing.sm },
+})

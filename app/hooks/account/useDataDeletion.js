@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native'
+import { useMutation } from '@tanstack/react-query'
+import { useServices } from '../../context/ServicesContext'
+import { useToast } from '../../context/ToastContext'
+import { deleteAccountAndData, erasePersonalData } from '../../store/community/erasePersonalData'
+
+/** @returns A mutation that takes `{ includesAccount }`. */
+export function useDataDeletion() {
+  const services = useServices()
+  const navigation = useNavigation()
+  const showToast = useToast()
+
+  return useMutation({
+    mutationFn: ({ includesAccount }) =>
+      includesAccount ? deleteAccountAndData(services) : erasePersonalData(services),
+    onSuccess(_, { includesAccount }) {
+      // Mounted screens still hold personal state, such as the text of a search.
+      navigation.reset({ routes: [{ name: 'Tabs' }] })
+      showToast(includesAccount ? 'Your account and data were deleted.' : 'Your data was erased from this phone.')
+    },
+  })
+}

@@ -1,0 +1,27 @@
+import { useToast } from '../../context/ToastContext'
+import { blockedAuthorsCollection } from '../../store/collections/blockedAuthors'
+import { useCollection } from '../useCollection'
+
+function omitAuthor(authors, authorId) {
+  return authors.filter(author => author.authorId !== authorId)
+}
+
+export function useBlockedAuthors() {
+  const [blockedAuthors, updateBlockedAuthors] = useCollection(blockedAuthorsCollection)
+  const showToast = useToast()
+
+  async function unblockAuthor({ authorId, authorName }) {
+    if (await updateBlockedAuthors(authors => omitAuthor(authors, authorId))) {
+      showToast(`${authorName} is unblocked`)
+    }
+  }
+
+  async function blockAuthor({ authorId, authorName }) {
+    const author = { authorId, authorName }
+    if (await updateBlockedAuthors(authors => [...omitAuthor(authors, authorId), author])) {
+      showToast(`${authorName} is blocked on this phone`, { label: 'Undo', onPress: () => unblockAuthor(author) })
+    }
+  }
+
+  return { blockedAuthors, blockAuthor, unblockAuthor }
+}

@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native'
+import { CommunityCard } from '../components/community/CommunityCard'
+import { ContributeButton } from '../components/community/ContributeButton'
+import { ServerList } from '../components/community/ServerList'
+import { Header } from '../components/core/Header'
+import { Screen } from '../components/core/Screen'
+import { HiddenRecipesNotice } from '../components/exclusions/HiddenRecipesNotice'
+import { useCommunityRecipes } from '../hooks/community/useCommunityRecipes'
+import * as artwork from '../style/artwork'
+import * as spacing from '../style/spacing'
+
+const NO_RECIPES = {
+  photos: [artwork.satay, artwork.empanadas, artwork.curry],
+  title: 'Be the first to share',
+  message: 'Recipes from home cooks appear here once they’re approved.',
+}
+const ALL_HIDDEN = {
+  icon: 'eye-off-outline',
+  title: 'Nothing to show',
+  message: 'Every recipe here is hidden by your exclusions or comes from a cook you blocked.',
+}
+
+export function CommunityScreen({ navigation }) {
+  const { query, recipes, hiddenCount } = useCommunityRecipes()
+  const action = { label: 'Share a recipe', onPress: () => navigation.navigate('Contribute') }
+
+  return (
+    <Screen>
+      <Header title='Community' actions={<ContributeButton />} />
+      <HiddenRecipesNotice hiddenCount={hiddenCount} style={styles.notice} />
+      <ServerList
+        query={query}
+        items={recipes}
+        offlineMessage='You’re offline. These are from your last visit.'
+        emptyState={{ ...(query.data?.length > 0 ? ALL_HIDDEN : NO_RECIPES), action }}
+        renderItem={({ item }) => <CommunityCard recipe={item} />}
+      />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.gutter, borderRadius: 0 },
+})

@@ -1,0 +1,10 @@
+import { GoBack } from '../components/account/GoBack'
+import { SignInGate } from '../components/account/SignInGate'
+
+export function SignInScreen() {
+  return (
+    <SignInGate title='Sign in' reason='With an account, you can share your own recipes with other cooks.'>
+      <GoBack />
+    </SignInGate>
+  )
+}

@@ -1,0 +1,58 @@
+import { applyRefusal, getPhotoFileNames } from '../../domain/community/outboxItems'
+import { outboxCollection } from '../collections/outbox'
+
+/** Stores OutboxItems and their photo files. A file is removed only after the last item that used it is gone. */
+export function createDraftStore({ adapters, collections }) {
+  const { ids, photoEncoder, photoFiles, temporaryFiles } = adapters
+  const readItems = () => collections.read(outboxCollection)
+
+  function removePhotosExcept(fileNames, items) {
+    const usedFileNames = getPhotoFileNames(items)
+    fileNames.filter(fileName => !usedFileNames.includes(fileName)).forEach(photoFiles.removeFile)
+  }
+
+  async function updateItems(applyChange) {
+    const previousFileNames = []
+    const items = await collections.update(outboxCollection, storedItems => {
+      previousFileNames.push(...getPhotoFileNames(storedItems))
+      return applyChange(storedItems)
+    })
+    removePhotosExcept(previousFileNames, items)
+  }
+
+  /** The result of a request must not overwrite an edit or a deletion that the cook made meanwhile. */
+  function replaceIfUnchanged({ id, status, updatedAt }, replacements) {
+    const isUnchanged = item => item.id === id && item.status === status && item.updatedAt === updatedAt
+    return updateItems(items => items.flatMap(item => (isUnchanged(item) ? replacements : item)))
+  }
+
+  return {
+    readItems,
+
+    saveItem(item) {
+      const savedItem = { ...item, updatedAt: new Date().toISOString() }
+      return updateItems(items => [...items.filter(({ id }) => id !== item.id), savedItem])
+    },
+
+    removeItem: id => updateItems(items => items.filter(item => item.id !== id)),
+    removeSentItem: item => replaceIfUnchanged(item, []),
+    markRefused: (item, refusal) => replaceIfUnchanged(item, [applyRefusal(item, refusal, ids.createId())]),
+
+    /**
+     * Crops and compresses a picked image, and moves it out of the cache directory, which the system may empty.
+     *
+     * @returns {Promise<{ fileName: string }>}
+     */
+    async importPhoto(pickedUri) {
+      const fileName = `${ids.createId()}.jpg`
+      const jpegUri = await photoEncoder.encodeJpeg(pickedUri).finally(() => temporaryFiles.removeFile(pickedUri))
+      await photoFiles.copyFile(jpegUri, fileName).finally(() => temporaryFiles.removeFile(jpegUri))
+      return { fileName }
+    },
+
+    /** Removes the photos that were imported just before the app ended, and so reached no draft. */
+    async removeUnusedPhotos() {
+      removePhotosExcept(photoFiles.listFileNames(), await readItems())
+    },
+  }
+}

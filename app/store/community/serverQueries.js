@@ -1,0 +1,44 @@
+import { fetchCommunityPage } from '../../api/community'
+import { fetchPendingPage, fetchReportPage } from '../../api/moderation'
+import { fetchOwnSubmissions } from '../../api/submissions'
+
+export const SERVER_KEY = ['server']
+export const COMMUNITY_KEY = [...SERVER_KEY, 'community']
+/** Every key under this one continues with a userId, so one account cannot read another's entry. */
+export const ACCOUNT_KEY = [...SERVER_KEY, 'account']
+
+const PERSISTED_QUERY_NAMES = ['community', 'submissions']
+
+export function isPersistedKey(queryKey) {
+  return queryKey[0] === SERVER_KEY[0] && PERSISTED_QUERY_NAMES.includes(queryKey.at(-1))
+}
+
+function flattenPages({ pages }) {
+  return pages.flatMap(page => page.items)
+}
+
+function createPagedQuery(queryKey, fetchPage) {
+  return {
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
+    select: flattenPages,
+  }
+}
+
+export function createCommunityQuery(apiClient) {
+  return createPagedQuery(COMMUNITY_KEY, cursor => fetchCommunityPage(apiClient, cursor))
+}
+
+export function createOwnSubmissionsQuery(apiClient, userId) {
+  return { queryKey: [...ACCOUNT_KEY, userId, 'submissions'], queryFn: () => fetchOwnSubmissions(apiClient) }
+}
+
+export function createPendingQuery(apiClient, userId) {
+  return createPagedQuery([...ACCOUNT_KEY, userId, 'pending'], cursor => fetchPendingPage(apiClient, cursor))
+}
+
+export function createReportsQuery(apiClient, userId) {
+  return createPagedQuery([...ACCOUNT_KEY, userId, 'reports'], cursor => fetchReportPage(apiClient, cursor))
+}

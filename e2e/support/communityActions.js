@@ -1,0 +1,74 @@
+import { expect, openApp, openTab, pressButton } from './app'
+import { fetchSignInCode } from './communityApi'
+
+/** Launches the app on More, signed in when there is an account. */
+export async function openMore(page, { account, stored } = {}) {
+  if (account) {
+    await page.addInitScript(token => {
+      if (!sessionStorage.hasSeededToken) {
+        localStorage.setItem('secure:token', token)
+        sessionStorage.hasSeededToken = true
+      }
+    }, account.token)
+  }
+  await openApp(page, { stored: { ...stored, profile: account?.profile ?? null } })
+  await openTab(page, 'More')
+}
+
+export async function restartOnMore(page) {
+  await page.reload()
+  await openTab(page, 'More')
+}
+
+export function getField(page, name) {
+  return page.getByRole('textbox', { name, exact: true })
+}
+
+/** Screens under the current one stay in the page, so text is matched only where it is visible. */
+export function getVisibleText(page, text) {
+  return page.getByText(text, { exact: true }).filter({ visible: true })
+}
+
+/** Scrolls a recycling list until it renders the button. */
+export async function scrollToButton(page, name) {
+  const button = page.getByRole('button', { name })
+  await page.mouse.move(160, 400)
+  await expect(async () => {
+    await page.mouse.wheel(0, (await button.count()) === 0 ? 400 : 0)
+    await expect(button).toBeVisible({ timeout: 300 })
+  }).toPass({ intervals: [0] })
+  return button
+}
+
+export async function requestCode(page, email) {
+  await getField(page, 'Email').fill(email)
+  await pressButton(page, 'Send me a code')
+  await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible()
+}
+
+export async function signIn(page, email) {
+  await requestCode(page, email)
+  await getField(page, '6-digit code').fill(await fetchSignInCode(email))
+}
+
+export async function choosePhoto(page, path = 'assets/catalog/images/pot-roast.webp') {
+  await pressButton(page, /^(Add a|Change) photo$/)
+  const fileChooser = page.waitForEvent('filechooser')
+  await pressButton(page, 'Choose from gallery')
+  await (await fileChooser).setFiles(path)
+  await expect(page.getByRole('button', { name: 'Change photo' })).toBeEnabled()
+}
+
+/** Fills every required field of the Contribute form. */
+export async function fillRecipe(page, name) {
+  await choosePhoto(page)
+  await getField(page, 'Recipe name').fill(name)
+  await getField(page, 'Total time').fill('210')
+  await page.getByRole('checkbox', { name: 'Main' }).click()
+  await getField(page, 'Ingredient 1 name').fill('Chuck roast')
+  await getField(page, 'Ingredient 1 quantity').fill('1½')
+  await pressButton(page, /^Ingredient 1 unit/)
+  await page.getByRole('radio', { name: 'kilograms' }).click()
+  await expect(page.getByRole('dialog')).toBeHidden()
+  await getField(page, 'Step 1').fill('Brown the beef on every side, cover and braise for 3 hours.')
+}
