@@ -20,7 +20,7 @@
     id: fry,
     group: method,
     name: Fry,
-    aliases: [fried, pan-fried, deep-fried, seared, pan-fry, deep-fry],
+    aliases: [fried, pan-fried, deep-fried, seared, pan-seared, pan-fry, deep-fry],
     imageId: steak-au-poivre,
   }
 - { id: stir-fry, group: method, name: Stir-fry, aliases: [stir-fried, stirfry], imageId: black-pepper-beef }
@@ -30,7 +30,13 @@
 - { id: grill, group: method, name: Grill, aliases: [grilled, bbq, barbecue, barbeque], imageId: beef-shish-kebabs }
 - { id: braise, group: method, name: Braise, aliases: [braised, stew, stewed, casserole], imageId: beef-bourguignon }
 - { id: steam, group: method, name: Steam, aliases: [steamed], imageId: beef-tamales }
-- { id: slow-cook, group: method, name: Slow-cook, aliases: [slow-cooked, crockpot, crock pot], imageId: pot-roast }
+- {
+    id: slow-cook,
+    group: method,
+    name: Slow-cook,
+    aliases: [slow-cooked, crockpot, crock pot, low and slow],
+    imageId: pot-roast,
+  }
 
 - { id: breakfast, group: mealTime, name: Breakfast, aliases: [brunch] }
 - { id: lunch, group: mealTime, name: Lunch, aliases: [lunchtime] }
@@ -39,12 +45,12 @@
 
 # The builder assigns these; the rules are in server/braise/catalog/diets.py.
 - { id: gluten-free, group: diet, name: Gluten-free, aliases: [gf, celiac, coeliac] }
-- { id: dairy-free, group: diet, name: Dairy-free, aliases: [non-dairy, lactose-free] }
+- { id: dairy-free, group: diet, name: Dairy-free, aliases: [non-dairy, lactose-free, df] }
 - { id: nut-free, group: diet, name: Nut-free }
 - { id: vegetarian, group: diet, name: Vegetarian, aliases: [veggie, meatless, meat-free, veg] }
 - { id: low-carb, group: diet, name: Low-carb, aliases: [low-carbohydrate, keto, carb-free] }
 - { id: high-protein, group: diet, name: High-protein, aliases: [protein-rich, protein] }
-- { id: lower-sodium, group: diet, name: Lower-sodium, aliases: [low-sodium, low-salt] }
+- { id: lower-sodium, group: diet, name: Lower-sodium, aliases: [low-sodium, low-salt, less salt] }
 
 - { id: gluten, group: allergen, name: Gluten, aliases: [wheat] }
 - { id: milk, group: allergen, name: Milk, aliases: [dairy, lactose] }
@@ -58,29 +64,29 @@
 
 - { id: american, group: cuisine, name: American }
 - { id: argentine, group: cuisine, name: Argentine, aliases: [Argentinian, Argentina, Latin American, Latin] }
-- { id: british, group: cuisine, name: British, aliases: [English, European] }
-- { id: chinese, group: cuisine, name: Chinese, aliases: [Asian] }
+- { id: british, group: cuisine, name: British, aliases: [English, European, Britain, England] }
+- { id: chinese, group: cuisine, name: Chinese, aliases: [Asian, China] }
 - { id: chinese-american, group: cuisine, name: Chinese-American, aliases: [Chinese, Asian] }
 - { id: cuban, group: cuisine, name: Cuban, aliases: [Latin American, Latin] }
 - { id: filipino, group: cuisine, name: Filipino, aliases: [Philippine, Pinoy, Asian] }
-- { id: french, group: cuisine, name: French, aliases: [European] }
-- { id: greek, group: cuisine, name: Greek, aliases: [European, Mediterranean] }
-- { id: hungarian, group: cuisine, name: Hungarian, aliases: [European] }
+- { id: french, group: cuisine, name: French, aliases: [European, France] }
+- { id: greek, group: cuisine, name: Greek, aliases: [European, Mediterranean, Greece] }
+- { id: hungarian, group: cuisine, name: Hungarian, aliases: [European, Hungary] }
 - { id: indian, group: cuisine, name: Indian, aliases: [Asian] }
 - { id: indonesian, group: cuisine, name: Indonesian, aliases: [Asian] }
-- { id: italian, group: cuisine, name: Italian, aliases: [European, Mediterranean] }
+- { id: italian, group: cuisine, name: Italian, aliases: [European, Mediterranean, Italy] }
 - { id: italian-american, group: cuisine, name: Italian-American, aliases: [Italian] }
 - { id: japanese, group: cuisine, name: Japanese, aliases: [Asian] }
 - { id: korean, group: cuisine, name: Korean, aliases: [Asian] }
 - { id: lao, group: cuisine, name: Lao, aliases: [Laotian, Asian] }
-- { id: mexican, group: cuisine, name: Mexican, aliases: [Latin American, Latin] }
-- { id: moroccan, group: cuisine, name: Moroccan, aliases: [Mediterranean, Middle Eastern] }
+- { id: mexican, group: cuisine, name: Mexican, aliases: [Latin American, Latin, Mexico] }
+- { id: moroccan, group: cuisine, name: Moroccan, aliases: [Mediterranean, Middle Eastern, Morocco] }
 - { id: peruvian, group: cuisine, name: Peruvian, aliases: [Latin American, Latin] }
 - { id: russian, group: cuisine, name: Russian, aliases: [European] }
-- { id: swedish, group: cuisine, name: Swedish, aliases: [European] }
+- { id: swedish, group: cuisine, name: Swedish, aliases: [European, Sweden] }
 - { id: taiwanese, group: cuisine, name: Taiwanese, aliases: [Asian] }
 - { id: tex-mex, group: cuisine, name: Tex-Mex, aliases: [Texmex, Mexican] }
-- { id: thai, group: cuisine, name: Thai, aliases: [Asian] }
+- { id: thai, group: cuisine, name: Thai, aliases: [Asian, Thailand] }
 - { id: turkish, group: cuisine, name: Turkish, aliases: [Mediterranean, Middle Eastern] }
-- { id: ukrainian, group: cuisine, name: Ukrainian, aliases: [European] }
+- { id: ukrainian, group: cuisine, name: Ukrainian, aliases: [European, Ukraine] }
 - { id: vietnamese, group: cuisine, name: Vietnamese, aliases: [Asian] }

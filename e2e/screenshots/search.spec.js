@@ -65,8 +65,8 @@ test('Refine sheet', async ({ page }) => {
   await captureAllSizes(page, 'refine-exclude')
   await page.getByRole('textbox', { name: 'Ingredient or tag to hide' }).fill('chil')
   await captureScreen(page, 'refine-exclude-suggestions')
-  await pressButton(page, 'Exclude chili')
-  await pressButton(page, /^Chili ·/)
+  await page.getByRole('button', { name: 'Exclude chili' }).first().click()
+  await pressButton(page, /^Chili.* recipes/)
   await captureScreen(page, 'refine-exclude-expanded')
 })
 

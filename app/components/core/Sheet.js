@@ -1,5 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView, BottomSheetView } from '@gorhom/bottom-sheet'
-import { useEffect, useRef } from 'react'
+import { useEffect, useEffectEvent, useRef } from 'react'
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { ScrollView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -17,14 +17,17 @@ function Backdrop(backdropProps) {
   return <BottomSheetBackdrop {...backdropProps} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
 }
 
+/** Subscribes once: the newest listener runs first, and it must remain that of the topmost sheet. */
 function useBackButton(onPress) {
+  const handlePress = useEffectEvent(onPress)
+
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress()
+      handlePress()
       return true
     })
     return () => subscription.remove()
-  }, [onPress])
+  }, [])
 }
 
 /**
@@ -84,7 +87,11 @@ export function Sheet({ title, isTall = false, action, header, footer, contentKe
         </View>
         {header}
         <Scroller key={contentKey} keyboardShouldPersistTaps='handled'>
-          <View style={[styles.content, !footer && { marginBottom: insets.bottom }]}>{children}</View>
+          <View
+            style={[styles.content, header && styles.contentUnderHeader, !footer && { marginBottom: insets.bottom }]}
+          >
+            {children}
+          </View>
         </Scroller>
         {footer && <Footer>{footer}</Footer>}
       </Frame>
@@ -99,4 +106,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.gutter, paddingRight: spacing.xs },
   content: { gap: spacing.gutter, padding: spacing.gutter, paddingTop: spacing.sm },
+  contentUnderHeader: { paddingTop: spacing.gutter },
 })

@@ -5,18 +5,30 @@ import * as radii from '../../style/radii'
 import * as sizes from '../../style/sizes'
 import * as spacing from '../../style/spacing'
 import * as typography from '../../style/typography'
+import { FieldError } from './FieldError'
 import { Icon } from './Icon'
-import { Text } from './Text'
 
 /**
  * Takes the props of TextInput.
  *
  * @param {object} props
  * @param {string} props.label Read by screen readers. Wrap the field in a LabeledSection to show a label.
+ * @param {boolean} [props.isInvalid] Marks a field whose error is shown elsewhere.
  * @param {React.ReactNode} [props.accessory] A button at the end of the field.
  * @param {React.ComponentType} [props.Input] BottomSheetTextInput, for a field inside a Sheet.
  */
-export function TextField({ label, icon, error, accessory, Input = TextInput, style, onFocus, onBlur, ...inputProps }) {
+export function TextField({
+  label,
+  icon,
+  error,
+  isInvalid = Boolean(error),
+  accessory,
+  Input = TextInput,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}) {
   const [isFocused, setIsFocused] = useState(false)
 
   function handleFocus(event) {
@@ -31,7 +43,7 @@ export function TextField({ label, icon, error, accessory, Input = TextInput, st
 
   return (
     <View style={[styles.field, style]}>
-      <View style={[styles.box, isFocused && styles.focusedBox, error && styles.invalidBox]}>
+      <View style={[styles.box, isFocused && styles.focusedBox, isInvalid && styles.invalidBox]}>
         {icon && <Icon name={icon} size={22} color={colors.textSecondary} />}
         <Input
           aria-label={label}
@@ -44,11 +56,7 @@ export function TextField({ label, icon, error, accessory, Input = TextInput, st
         />
         {accessory}
       </View>
-      {Boolean(error) && (
-        <Text variant='caption' role='alert' color={colors.error}>
-          {error}
-        </Text>
-      )}
+      <FieldError message={error} />
     </View>
   )
 }

@@ -13,7 +13,10 @@ import { Text } from '../core/Text'
 import { ExclusionCard } from './ExclusionCard'
 import { ExclusionSuggestions } from './ExclusionSuggestions'
 
-const OFTEN_AVOIDED = ['chili', 'pork', 'alcohol', 'cilantro', 'onion'].map(value => ({ kind: 'ingredient', value }))
+const OFTEN_AVOIDED = ['chili', 'pork', 'alcohol', 'cilantro', 'onion', 'garlic', 'mushroom', 'tomato'].map(value => ({
+  kind: 'ingredient',
+  value,
+}))
 
 function ExclusionChips({ options }) {
   const catalog = useCatalog()

@@ -29,7 +29,7 @@ export function SearchHeader({ search, onSubmit }) {
         <View style={styles.fieldRow}>
           <SearchField
             ref={inputRef}
-            label='Search'
+            label='Search query'
             placeholder={PLACEHOLDERS[search.criteria.searchMode]}
             value={search.text}
             canClear={search.text !== '' || search.phraseFilters.length > 0}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native'
+import * as sizes from '../../style/sizes'
 import { ExclusionsButton } from '../exclusions/ExclusionsButton'
 
 /** A row that starts with children and ends with the exclusions. */
@@ -12,5 +13,12 @@ export function SearchToolbar({ search, style, children }) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    minHeight: sizes.touchTarget,
+  },
 })

@@ -29,6 +29,9 @@ export function SortButton({ recipeCount, sortOrder, onChange }) {
     setIsSheetOpen(false)
   }
 
+  if (recipeCount === 0) {
+    return <Text isBold>{countLabel}</Text>
+  }
   return (
     <>
       <Touchable

@@ -28,7 +28,6 @@ const INGREDIENT_QUERIES = {
     'Brisket',
     'Short ribs',
     'Tenderloin',
-    'Shank',
   ],
   'Or what you have': [
     'Potatoes',
@@ -98,9 +97,9 @@ function IngredientSection({ title, queries, onSubmit }) {
 }
 
 function CuisineSection({ facetCounts, onSubmit }) {
-  const options = listFacetOptions('cuisine', { catalog: useCatalog(), filters: {}, facetCounts })
-    .filter(({ recipeCount }) => recipeCount > 0)
-    .sort((first, second) => second.recipeCount - first.recipeCount)
+  const options = listFacetOptions('cuisine', { catalog: useCatalog(), filters: {}, facetCounts }).filter(
+    ({ recipeCount }) => recipeCount > 0,
+  )
   const handleSelect = ({ filter }) => onSubmit({ query: '', filters: addFilters({}, [filter]) })
 
   return <ChipSection title='By cuisine' options={options} onSelect={handleSelect} />

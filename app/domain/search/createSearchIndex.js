@@ -22,6 +22,7 @@ import { splitWords } from './words'
  * @property {import('../exclusions/applyExclusions').Exclusion} [exclusion] What the name hides when it is negated.
  * @property {boolean} [isKeyword]
  * @property {string} [role] The grammatical role of a keyword.
+ * @property {string} [aisle] The aisle whose ingredients a keyword stands for.
  *
  * @typedef {ReturnType<typeof createSearchIndex>} SearchIndex
  */

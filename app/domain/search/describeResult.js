@@ -16,7 +16,7 @@ export function describeMatch({ termMatches }, recipe, catalog) {
   if (ingredientIds.size > 0) {
     return `With ${formatList([...ingredientIds].map(id => getGenericName(catalog.ingredientsById.get(id))))}`
   }
-  const alias = matches.findLast(match => match.alias)?.alias
+  const alias = matches.find(match => match.alias)?.alias
   return alias ? `Also called ${alias}` : null
 }
 

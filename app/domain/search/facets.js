@@ -20,6 +20,7 @@ const LIMIT_PREDICATES = {
   minTime: (recipe, minutes) => recipe.timeMin >= minutes,
   maxKcal: (recipe, kcal) => Math.round(recipe.nutritionPerServing.kcal) <= kcal,
   minKcal: (recipe, kcal) => Math.round(recipe.nutritionPerServing.kcal) >= kcal,
+  maxFat: (recipe, grams) => recipe.nutritionPerServing.fatG <= grams,
 }
 
 const COUNTED_FACETS = [...Object.keys(VALUE_GETTERS), 'maxTime']

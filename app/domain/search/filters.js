@@ -3,7 +3,7 @@ import { isLimitFacet } from './facets'
 
 /**
  * @typedef {'diet' | 'taste' | 'course' | 'mealTime' | 'method' | 'cuisine' | 'appliance'
- *   | 'maxTime' | 'minTime' | 'maxKcal' | 'minKcal' | 'without'} Facet
+ *   | 'maxTime' | 'minTime' | 'maxKcal' | 'minKcal' | 'maxFat' | 'without'} Facet
  * @typedef {{ facet: Facet, value: string | number }} Filter value is a tag id, an appliance id, a limit, or the words
  *   that follow "without".
  * @typedef {Partial<Record<Facet, (string | number)[]>>} Filters The selected values. A limit facet has at most one.
@@ -15,6 +15,7 @@ const LABEL_FORMATTERS = {
   minTime: minutes => `At least ${formatMinutes(minutes)}`,
   maxKcal: kcal => `Up to ${kcal} kcal`,
   minKcal: kcal => `At least ${kcal} kcal`,
+  maxFat: grams => `Up to ${grams} g fat`,
   without: (text, catalog) => (catalog.tagsById.get(text)?.group === 'taste' ? `Not ${text}` : `No ${text}`),
 }
 

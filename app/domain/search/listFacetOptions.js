@@ -19,8 +19,10 @@ function listValues(facet, catalog, filters) {
  *   value of the facet, in display order.
  */
 export function listFacetOptions(facet, { catalog, filters, facetCounts }) {
-  return listValues(facet, catalog, filters).map(({ id, name }) => {
+  const options = listValues(facet, catalog, filters).map(({ id, name }) => {
     const filter = { facet, value: id }
     return { filter, label: name, recipeCount: facetCounts[facet][id] ?? 0, isSelected: hasFilter(filters, filter) }
   })
+  // Cuisines are many, and most have no match in a narrow search, so those with the most recipes come first.
+  return facet === 'cuisine' ? options.sort((first, second) => second.recipeCount - first.recipeCount) : options
 }

@@ -33,6 +33,16 @@ function listRespellingMatches(searchIndex, { name, isWhole }) {
   return tokens.length === 1 ? listIngredientMatches(searchIndex, tokens).filter(match => !match.name.isAlias) : []
 }
 
+/** "Nuts" and "dairy" stand for the carriers of an allergen, and "meat" for an aisle. */
+function listGroupMemberIds(catalog, { names, isComplete }) {
+  const groupNames = isComplete ? names.filter(name => name.allergenId || name.aisle) : []
+  return groupNames.flatMap(({ aisle, exclusion }) =>
+    aisle
+      ? catalog.ingredients.filter(ingredient => ingredient.aisle === aisle).map(({ id }) => id)
+      : [...getCoveredIngredientIds(exclusion, catalog)],
+  )
+}
+
 /**
  * An ingredient's name also matches its descendants: "cheese" finds cheddar.
  *
@@ -51,11 +61,9 @@ export function matchIngredients(searchIndex, term) {
     searchIndex.ingredientsByAncestorId.get(name.ingredient.id).forEach(({ id }) => addMatch(id, closeness))
   }
 
-  // "Nuts" and "dairy" stand for an allergen's carriers, whereas "milk" stands for the ingredient of that name.
-  const isIngredientName = nameMatches.some(({ name, isWhole }) => isWhole && !name.isAlias)
-  const allergenNames = term.isComplete && !isIngredientName ? term.names.filter(name => name.allergenId) : []
-  for (const { exclusion } of allergenNames) {
-    getCoveredIngredientIds(exclusion, searchIndex.catalog).forEach(id => addMatch(id, MatchQuality.NONE))
+  // "Milk" is an allergen too, but stands for the ingredient of that name.
+  if (!nameMatches.some(({ name, isWhole }) => isWhole && !name.isAlias)) {
+    listGroupMemberIds(searchIndex.catalog, term).forEach(id => addMatch(id, MatchQuality.NONE))
   }
   return closenessById
 }

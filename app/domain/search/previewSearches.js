@@ -11,7 +11,7 @@ export function previewSearches(searchIndex, queries, criteria) {
   const previews = []
   for (const query of queries) {
     const { recipes } = searchRecipes(searchIndex, { ...criteria, query })
-    const unusedRecipe = recipes.findLast(recipe => previews.every(({ coverRecipe }) => coverRecipe !== recipe))
+    const unusedRecipe = recipes.find(recipe => previews.every(({ coverRecipe }) => coverRecipe !== recipe))
     previews.push({ query, recipeCount: recipes.length, coverRecipe: unusedRecipe ?? recipes[0] })
   }
   return previews.filter(({ recipeCount }) => recipeCount > 0)

@@ -2,7 +2,6 @@ import { findFoodNames } from '../matchNames'
 
 /** @typedef {import('./segmentQuery').Segment} Segment */
 
-// In "without roasted peanuts" the negation applies to the peanuts, not to roasting.
 const FOOD_ADJECTIVE = /^([a-z]+ed|fresh|raw|hot|sweet|ground|whole|frozen|green|black|white)$/
 
 function isContent(segment) {
@@ -13,8 +12,10 @@ function isFood(searchIndex, segment) {
   return segment?.role === 'term' && findFoodNames(searchIndex, segment.tokens).length > 0
 }
 
+/** "Without fried onions" negates the onions, not frying. An unknown word counts as an adjective too. */
 function isFoodAdjective(searchIndex, { tokens }, nextSegment) {
-  const isAdjective = tokens.length === 1 && FOOD_ADJECTIVE.test(tokens[0].word)
+  const [{ word, qualityByWord }] = tokens
+  const isAdjective = tokens.length === 1 && (FOOD_ADJECTIVE.test(word) || qualityByWord.size === 0)
   return isAdjective && isFood(searchIndex, nextSegment) && !nextSegment.tokens[0].startsListItem
 }
 

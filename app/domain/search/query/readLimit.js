@@ -25,7 +25,7 @@ function createAmountPattern(amountSource) {
   return new RegExp(`^(?:\\d+ (?:to )?)??(?:${amountSource})(?: or (?:less|under|fewer)| max| tops)?(?= |$)`)
 }
 
-const HOURS = createAmountPattern(`(${NUMBER}) (?:${HOUR_UNIT})(?: (?:and )?(\\d\\d?)(?: (?:${MINUTE_UNIT}))?)?`)
+const HOURS = createAmountPattern(`(${NUMBER}) (?:${HOUR_UNIT})(?: (?:and )?(\\d\\d?|a half)(?: (?:${MINUTE_UNIT}))?)?`)
 const MINUTES = createAmountPattern(`(${NUMBER}) (?:${MINUTE_UNIT})`)
 const KCAL = createAmountPattern(`(${DIGITS}) (?:kcals?|cal[a-z]*)`)
 const BARE_NUMBER = createAmountPattern(`(${DIGITS})`)
@@ -42,7 +42,9 @@ function readAmount(text, { hasBound, isLowerBound }) {
   const facet = isLowerBound ? 'minTime' : 'maxTime'
   const hoursMatch = HOURS.exec(text)
   if (hoursMatch) {
-    return { text: hoursMatch[0], facet, value: parseNumber(hoursMatch[1]) * 60 + parseNumber(hoursMatch[2]) }
+    const [amountText, hoursText, minutesText] = hoursMatch
+    const minutes = minutesText === 'a half' ? 30 : parseNumber(minutesText)
+    return { text: amountText, facet, value: parseNumber(hoursText) * 60 + minutes }
   }
   const minutesMatch = MINUTES.exec(text) ?? (hasBound ? BARE_NUMBER.exec(text) : null)
   return minutesMatch && { text: minutesMatch[0], facet, value: parseNumber(minutesMatch[1]) }

@@ -4,26 +4,34 @@ import { MatchQuality } from '../matchWord'
  * @typedef {object} Phrase
  * @property {import('../createSearchIndex').Name[]} names The vocabulary names that match equally well.
  * @property {number} tokenCount
- * @property {number} quality A MatchQuality. PREFIX means that the phrase is unfinished.
+ * @property {number} quality A MatchQuality. PREFIX means that the tokens only begin the names.
  */
 
-function getPhraseQuality(name, tokens) {
-  const tokenCount = Math.min(name.words.length, tokens.length)
-  let phraseQuality = MatchQuality.EXACT
-  let isUnfinished = tokenCount < name.words.length
-
-  for (let index = 0; index < tokenCount; index++) {
-    const quality = tokens[index].qualityByWord.get(name.words[index])
-    const isPrefix = quality === MatchQuality.PREFIX
-    // Only the word being typed may be unfinished, or "rice no chili" would start with "rice noodles".
-    const isInnerPrefix = isPrefix && tokenCount > 1 && index < tokens.length - 1
-    if (!quality || isInnerPrefix || (index > 0 && tokens[index].startsListItem)) {
-      return MatchQuality.NONE
+/** @returns {number[]} The MatchQuality of each leading token that matches the word of name at the same index. */
+function listLeadingQualities({ words }, tokens) {
+  const qualities = []
+  for (let index = 0; index < Math.min(words.length, tokens.length); index++) {
+    const quality = tokens[index].qualityByWord.get(words[index])
+    if (!quality || (index > 0 && tokens[index].startsListItem)) {
+      break
     }
-    isUnfinished ||= isPrefix
-    phraseQuality = Math.min(phraseQuality, quality)
+    qualities.push(quality)
   }
-  return isUnfinished ? MatchQuality.PREFIX : phraseQuality
+  return qualities
+}
+
+function matchLeadingTokens(name, tokens) {
+  const qualities = listLeadingQualities(name, tokens)
+  const tokenCount = qualities.length
+  if (tokenCount === name.words.length && !qualities.includes(MatchQuality.PREFIX)) {
+    return { tokenCount, quality: Math.min(...qualities) }
+  }
+  // Several tokens may be unfinished only at the end of the query, or "rice no chili" would begin with "rice noodles".
+  if (tokenCount > 1 && tokenCount === tokens.length && !qualities.slice(0, -1).includes(MatchQuality.PREFIX)) {
+    return { tokenCount, quality: MatchQuality.PREFIX }
+  }
+  // "Rib" begins "rib eye", but "ribs" does not.
+  return qualities[0] === MatchQuality.INFLECTION ? null : { tokenCount: 1, quality: MatchQuality.PREFIX }
 }
 
 /**
@@ -37,14 +45,13 @@ export function readPhrase({ vocabularyByWord }, tokens) {
 
   for (const word of tokens[0].qualityByWord.keys()) {
     for (const name of vocabularyByWord.get(word) ?? []) {
-      const quality = name.words[0] === word ? getPhraseQuality(name, tokens) : MatchQuality.NONE
-      if (quality === MatchQuality.NONE) {
+      const match = name.words[0] === word && matchLeadingTokens(name, tokens)
+      if (!match) {
         continue
       }
-      const tokenCount = Math.min(name.words.length, tokens.length)
-      const comparison = tokenCount - phrase.tokenCount || quality - phrase.quality
+      const comparison = match.tokenCount - phrase.tokenCount || match.quality - phrase.quality
       if (comparison > 0) {
-        phrase = { names: [name], tokenCount, quality }
+        phrase = { ...match, names: [name] }
       } else if (comparison === 0) {
         phrase.names.push(name)
       }

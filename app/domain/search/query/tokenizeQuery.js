@@ -10,7 +10,7 @@ import { splitWords } from '../words'
  */
 
 const MAX_QUERY_LENGTH = 200
-export const MAX_QUERY_WORD_COUNT = 25
+const MAX_QUERY_WORD_COUNT = 25
 
 const SHORTHAND_EXPANSIONS = [
   [/\bw\/o(ut)?\b/gi, 'without'],
