@@ -47,7 +47,6 @@ def create_app(settings: Settings, engine: Engine, mailer: Mailer, broker: Event
     app.state.engine = engine
     app.state.mailer = mailer
     app.state.broker = broker
-    app.state.hub = EventHub(broker)
     app.state.catalog = load_catalog(settings.catalog_directory)
     app.mount("/catalog/images", StaticFiles(directory=settings.catalog_directory / "images"))
     return app
@@ -63,6 +62,7 @@ def create_production_app() -> FastAPI:
 
 @asynccontextmanager
 async def _run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
+    app.state.hub = EventHub(app.state.broker)
     scheduler = create_scheduler(app.state.engine)
     scheduler.start()
     async with anyio.create_task_group() as task_group:

@@ -10,6 +10,7 @@ from braise.schemas.base import CamelModel
 from braise.schemas.text import SINGLE_LINE_TEXT
 
 CODE_LENGTH = 6
+INVALID_EMAIL_MESSAGE = "Enter one email address, like name@example.com."
 
 
 def normalize_email(text: str) -> str:
@@ -17,7 +18,10 @@ def normalize_email(text: str) -> str:
     try:
         address = validate_email(text, allow_smtputf8=False, check_deliverability=False)
     except EmailNotValidError as error:
-        raise ValueError("Enter one email address, like name@example.com.") from error
+        raise ValueError(INVALID_EMAIL_MESSAGE) from error
+    # In a mail header, "=?" starts an encoded word, which can decode to other addresses or a line break.
+    if "=?" in address.local_part:
+        raise ValueError(INVALID_EMAIL_MESSAGE)
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 

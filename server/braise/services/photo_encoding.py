@@ -1,7 +1,6 @@
 from io import BytesIO
 
 from PIL import Image, ImageOps
-from PIL.JpegImagePlugin import JpegImageFile
 
 from braise.errors import InvalidFieldsError
 from braise.models import PhotoVariant
@@ -19,21 +18,26 @@ def encode_photo(upload: bytes) -> dict[PhotoVariant, bytes]:
         raise InvalidFieldsError({"photo": f"Choose a photo of at most {MAX_PHOTO_MEGABYTES} MB."})
     try:
         image = _decode_jpeg(upload)
-    except (OSError, SyntaxError, ValueError) as error:
+    except Image.DecompressionBombError as error:
+        raise InvalidFieldsError({"photo": f"Choose a photo of at most {MAX_MEGAPIXELS} megapixels."}) from error
+    except Exception as error:
+        # Pillow's parsers raise many exception types for malformed input, IndexError among them.
         raise InvalidFieldsError({"photo": "That photo is damaged or isn't a JPEG. Choose another."}) from error
     return {variant: _encode_jpeg(image, max_width) for variant, max_width in MAX_WIDTHS.items()}
 
 
 def _decode_jpeg(upload: bytes) -> Image.Image:
-    image = JpegImageFile(BytesIO(upload))
+    image = Image.open(BytesIO(upload), formats=["JPEG"])
     if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
-        raise InvalidFieldsError({"photo": f"Choose a photo of at most {MAX_MEGAPIXELS} megapixels."})
+        raise Image.DecompressionBombError(f"size {image.size} exceeds {MAX_MEGAPIXELS} megapixels")
     # Decoding at a reduced scale still reads the whole stream, with a quarter of the memory or less.
     image.draft("RGB", (MAX_WIDTHS[PhotoVariant.FULL],) * 2)
     image.load()
-    ImageOps.exif_transpose(image, in_place=True)
+    # getexif caches the orientation. With info cleared, exif_transpose does not rewrite tags, which can be malformed.
+    image.getexif()
     image.info.clear()
-    return image.convert("RGB")
+    ImageOps.exif_transpose(image, in_place=True)
+    return image if image.mode == "RGB" else image.convert("RGB")
 
 
 def _encode_jpeg(image: Image.Image, max_width: int) -> bytes:
