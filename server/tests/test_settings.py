@@ -1,0 +1,28 @@
+import pytest
+from pydantic import ValidationError
+
+from braise.main import create_production_app
+
+
+@pytest.fixture(autouse=True)
+def _set_environment(production_environment, monkeypatch):
+    for name, value in production_environment.items():
+        monkeypatch.setenv(name, value)
+
+
+@pytest.mark.parametrize("name", ["DATABASE_URL", "SECRET_KEY", "CATALOG_DIRECTORY", "SMTP_HOST", "SMTP_SENDER"])
+def test_startup_names_missing_variable(monkeypatch, name):
+    monkeypatch.delenv(name)
+
+    with pytest.raises(ValidationError, match=name):
+        create_production_app()
+
+
+@pytest.mark.parametrize(("name", "value"), [("SECRET_KEY", "x" * 31), ("DATABASE_URL", "mysql://user:secret@db")])
+def test_startup_names_invalid_variable_without_its_value(monkeypatch, name, value):
+    monkeypatch.setenv(name, value)
+
+    with pytest.raises(ValidationError, match=name) as exception_info:
+        create_production_app()
+
+    assert value not in str(exception_info.value)
