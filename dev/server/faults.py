@@ -3,7 +3,7 @@
 from collections.abc import Awaitable, Callable
 from typing import Literal
 
-import anyio
+from anyio import sleep
 from fastapi import APIRouter, FastAPI, Request, Response
 from pydantic import Field, PositiveInt
 
@@ -54,7 +54,7 @@ def add_fault_injection(app: FastAPI) -> None:
 async def _apply_fault(request: Request, call_next: Callable[[Request], Awaitable[Response]]) -> Response:
     fault: Fault = request.app.state.fault
     if fault.claim_request(request.url.path):
-        await anyio.sleep(fault.delay_ms / 1000)
+        await sleep(fault.delay_ms / 1000)
         if fault.status:
             return build_error_response(ERRORS_BY_STATUS[fault.status])
     return await call_next(request)
