@@ -1,0 +1,25 @@
+import { formatCount, formatList, formatMinutes } from '../../app/domain/text'
+
+test.each([
+  [0, '0 recipes'],
+  [1, '1 recipe'],
+  [2, '2 recipes'],
+])('formats a count of %d as "%s"', (count, expectedText) => {
+  expect(formatCount(count, 'recipe')).toBe(expectedText)
+})
+
+test.each([
+  [['soy'], 'soy'],
+  [['soy', 'fish'], 'soy and fish'],
+  [['soy', 'fish', 'egg'], 'soy, fish and egg'],
+])('formats the list %j as "%s"', (words, expectedText) => {
+  expect(formatList(words)).toBe(expectedText)
+})
+
+test.each([
+  [45, '45 min'],
+  [120, '2 hr'],
+  [90, '1 hr 30 min'],
+])('formats %d minutes as "%s"', (minutes, expectedText) => {
+  expect(formatMinutes(minutes)).toBe(expectedText)
+})
