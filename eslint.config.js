@@ -47,7 +47,7 @@ function restrictImports(files, patterns) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['build', '**/.expo', 'server', 'app/generated/*.d.ts']),
+  globalIgnores(['build', 'dev/dist', '**/.expo', 'server', 'app/generated/*.d.ts']),
   expoConfig,
   {
     rules: {
@@ -76,7 +76,7 @@ module.exports = defineConfig([
   restrictImports(['app/domain/**', 'app/store/**'], [DEVICE_MODULES, HTTP_CLIENT, UI_MODULES]),
   { files: ['tests/**'], languageOptions: { globals: globals.jest } },
   {
-    files: ['**/*.config.js', '{benchmarks,e2e,scripts,tests}/**'],
+    files: ['**/*.config.js', '**/*.mjs', '{benchmarks,e2e,scripts,tests}/**'],
     languageOptions: { globals: globals.node },
   },
 ])

@@ -4,7 +4,7 @@ const { API_PORT, API_URL, DATABASE_URL, PREVIEW_PORT, PREVIEW_URL } = require('
 
 const SERVERS = [
   {
-    command: `poetry -P server run python -m http.server ${PREVIEW_PORT} --bind 127.0.0.1 --directory build/preview`,
+    command: `poetry -P server run python -m http.server ${PREVIEW_PORT} --bind 127.0.0.1 --directory dev/dist`,
     url: PREVIEW_URL,
     stderr: 'ignore',
   },
