@@ -2,12 +2,12 @@ import { StatusBar } from 'expo-status-bar'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { CookingChecklistSheet } from '../components/cooking/CookingChecklistSheet'
 import { CookingHeader } from '../components/cooking/CookingHeader'
 import { CookingOptionsSheet } from '../components/cooking/CookingOptionsSheet'
 import { CookingStatus } from '../components/cooking/CookingStatus'
 import { CurrentStep } from '../components/cooking/CurrentStep'
 import { FinishedDish } from '../components/cooking/FinishedDish'
-import { IngredientChecklistSheet } from '../components/cooking/IngredientChecklistSheet'
 import { PlaybackControls } from '../components/cooking/PlaybackControls'
 import { StepProgress } from '../components/cooking/StepProgress'
 import { useCookingSession } from '../hooks/cooking/useCookingSession'
@@ -45,7 +45,7 @@ export function HandsFreeScreen({ navigation, route }) {
 
       {openSheetName === 'options' && <CookingOptionsSheet onClose={closeSheet} />}
       {openSheetName === 'ingredients' && (
-        <IngredientChecklistSheet
+        <CookingChecklistSheet
           ingredients={session.ingredients}
           servings={servings}
           checkedRowIndexes={session.checkedRowIndexes}

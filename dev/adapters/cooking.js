@@ -41,12 +41,8 @@ function createSpeechRecognitionStandIn(state) {
 
 function createWakeLockStandIn(state) {
   return {
-    async acquire() {
-      state.isWakeLockHeld = true
-    },
-    async release() {
-      state.isWakeLockHeld = false
-    },
+    acquire: async () => state.wakeLockEvents.push('acquire'),
+    release: async () => state.wakeLockEvents.push('release'),
   }
 }
 
@@ -76,7 +72,7 @@ export function createCookingStandIns() {
     hasNotificationPermission: true,
     spokenTexts: [],
     sayPhrase: null,
-    isWakeLockHeld: false,
+    wakeLockEvents: [],
     scheduledNotifications: [],
     ...globalThis.cookingStandIns,
   }

@@ -3,8 +3,7 @@ function createFakeSpeech() {
   const utterances = []
   const getActiveUtterances = () => utterances.filter(utterance => utterance.isActive)
 
-  function settleUtterance(callbackName) {
-    const [utterance] = getActiveUtterances()
+  function settleUtterance(utterance, callbackName) {
     utterance.isActive = false
     utterance[callbackName]()
   }
@@ -19,10 +18,11 @@ function createFakeSpeech() {
     },
 
     utterances,
+    settleUtterance,
     getSpokenTexts: () => utterances.map(utterance => utterance.text),
     getActiveTexts: () => getActiveUtterances().map(utterance => utterance.text),
-    finishUtterance: () => settleUtterance('onDone'),
-    failUtterance: () => settleUtterance('onError'),
+    finishUtterance: () => settleUtterance(getActiveUtterances()[0], 'onDone'),
+    failUtterance: () => settleUtterance(getActiveUtterances()[0], 'onError'),
   }
 }
 

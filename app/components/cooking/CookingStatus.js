@@ -6,11 +6,11 @@ import { Icon } from '../core/Icon'
 import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
 
-function getPlaybackMessage({ playback, step, countdownSec, hasRunningTimer, isWaitingForTimer, isFinished }) {
+function getPlaybackMessage({ playback, step, countdownSec, hasActiveTimer, isWaitingForTimer, isFinished }) {
   if (playback.isPaused && !isFinished) {
     return 'Paused'
   }
-  if (hasRunningTimer && step.overlapsNextStep) {
+  if (hasActiveTimer && step.overlapsNextStep) {
     return 'Do the next step while you wait'
   }
   if (isWaitingForTimer) {
@@ -38,9 +38,9 @@ function getVoiceHint({ voice, playback, step, isFinished }) {
 /** What happens next, and what the cook can say. It opens the options. */
 export function CookingStatus({ session, onPress }) {
   const playbackMessage = getPlaybackMessage(session)
-  const microphoneIcon = session.voice.isListening
-    ? { name: 'microphone', color: colors.darkAccent }
-    : { name: 'microphone-off', color: colors.darkTextSecondary }
+  const { isEnabled, canEnable, isListening } = session.voice
+  const isCallToAction = canEnable && !isEnabled
+  const hintColor = isCallToAction ? colors.darkTextPrimary : colors.darkTextSecondary
 
   return (
     <Touchable style={styles.status} onPress={onPress}>
@@ -50,10 +50,21 @@ export function CookingStatus({ session, onPress }) {
         </Text>
       )}
       <View style={styles.hint}>
-        <Icon size={17} {...microphoneIcon} />
-        <Text variant='caption' color={colors.darkTextSecondary} maxFontSizeMultiplier={1.3} style={styles.hintText}>
+        <Icon
+          name={isListening || isCallToAction ? 'microphone' : 'microphone-off'}
+          size={17}
+          color={isListening ? colors.darkAccent : hintColor}
+        />
+        <Text
+          variant='caption'
+          isBold={isCallToAction}
+          color={hintColor}
+          maxFontSizeMultiplier={1.3}
+          style={styles.hintText}
+        >
           {getVoiceHint(session)}
         </Text>
+        {!isEnabled && <Icon name='chevron-right' size={17} color={hintColor} />}
       </View>
     </Touchable>
   )

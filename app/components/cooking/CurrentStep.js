@@ -14,6 +14,7 @@ export function CurrentStep({ session }) {
       key={playback.stepIndex}
       sentences={step.sentences}
       activeSentenceIndex={hasActiveSentence ? playback.sentenceIndex : null}
+      isRead={playback.phase === 'waiting' && !playback.hasSpeechFailed}
       notice={
         <StepNotice hasSpeechFailed={playback.hasSpeechFailed} isResumed={isResumed} onControl={controlPlayback} />
       }

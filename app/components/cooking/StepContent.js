@@ -1,63 +1,80 @@
+import { LinearGradient } from 'expo-linear-gradient'
 import { useEffect, useRef, useState } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
+import { bindNumbersToUnits } from '../../domain/cooking/numbers'
 import * as colors from '../../style/colors'
 import * as spacing from '../../style/spacing'
 import { Span, Text } from '../core/Text'
 
-// Longer steps and shorter windows use smaller text, so that the ingredients and timers fit without scrolling.
-const MAX_LARGE_TEXT_LENGTH = 130
-const MIN_LARGE_TEXT_WINDOW_HEIGHT = 700
+const LONG_TEXT_LENGTH = 130
+const SHORT_WINDOW_HEIGHT = 700
 // Spans have no layout, so a sentence's position is estimated from its character offset. This margin covers the error.
 const SCROLL_MARGIN = 56
+const FADE_COLORS = [`${colors.darkBackground}00`, colors.darkBackground]
+
+/** A long step and a short window each take the text down one size, which leaves room for ingredients and timers. */
+function getTextStyle(textLength, windowHeight) {
+  const sizeIndex = Number(textLength > LONG_TEXT_LENGTH) + Number(windowHeight < SHORT_WINDOW_HEIGHT)
+  return [null, styles.mediumText, styles.smallText][sizeIndex]
+}
 
 /**
- * A step's text above children. It highlights the sentence at activeSentenceIndex and scrolls it into view.
+ * A step's text between notice and children. It scrolls by itself: to the active sentence, then to the end once isRead.
  *
- * @param {{ sentences: string[], activeSentenceIndex: number | null }} props
+ * @param {{ sentences: string[], activeSentenceIndex: number | null, isRead: boolean }} props
  */
-export function StepContent({ sentences, activeSentenceIndex, notice, children }) {
+export function StepContent({ sentences, activeSentenceIndex, isRead, notice, children }) {
   const scrollRef = useRef(null)
   const [textLayout, setTextLayout] = useState({ y: 0, height: 0 })
   const { height: windowHeight, fontScale } = useWindowDimensions()
-  const isMotionReduced = useReducedMotion()
+  const animated = !useReducedMotion()
 
+  const hasActiveSentence = activeSentenceIndex !== null
   const textLength = sentences.join('').length
-  const isCompact = textLength > MAX_LARGE_TEXT_LENGTH || windowHeight < MIN_LARGE_TEXT_WINDOW_HEIGHT
-  const readFraction =
-    activeSentenceIndex === null ? null : sentences.slice(0, activeSentenceIndex).join('').length / textLength
+  const readFraction = sentences.slice(0, activeSentenceIndex ?? 0).join('').length / textLength
+  const sentenceY = Math.max(textLayout.y + textLayout.height * readFraction - SCROLL_MARGIN * fontScale, 0)
 
   useEffect(() => {
-    if (readFraction !== null) {
-      const y = Math.max(textLayout.y + textLayout.height * readFraction - SCROLL_MARGIN * fontScale, 0)
-      scrollRef.current.scrollTo({ y, animated: !isMotionReduced })
+    if (hasActiveSentence) {
+      scrollRef.current.scrollTo({ y: sentenceY, animated })
+    } else if (isRead) {
+      scrollRef.current.scrollToEnd({ animated })
     }
-  }, [readFraction, textLayout, fontScale, isMotionReduced])
+  }, [hasActiveSentence, sentenceY, isRead, animated])
 
   return (
-    <ScrollView ref={scrollRef} indicatorStyle='white' contentContainerStyle={styles.content}>
-      {notice}
-      <Text
-        variant='step'
-        color={colors.darkTextPrimary}
-        style={isCompact && styles.compactText}
-        onLayout={event => setTextLayout(event.nativeEvent.layout)}
-      >
-        {sentences.map((sentence, sentenceIndex) => {
-          const isDimmed = activeSentenceIndex !== null && sentenceIndex !== activeSentenceIndex
-          return (
-            <Span key={sentenceIndex} color={isDimmed ? colors.darkTextSecondary : colors.darkTextPrimary}>
-              {sentence}{' '}
-            </Span>
-          )
-        })}
-      </Text>
-      {children}
-    </ScrollView>
+    <View style={styles.container}>
+      <ScrollView ref={scrollRef} indicatorStyle='white' contentContainerStyle={styles.content}>
+        {notice}
+        <Text
+          variant='step'
+          style={getTextStyle(textLength, windowHeight)}
+          onLayout={event => setTextLayout(event.nativeEvent.layout)}
+        >
+          {sentences.map((sentence, sentenceIndex) => {
+            const isDimmed = hasActiveSentence && sentenceIndex !== activeSentenceIndex
+            return (
+              <Span key={sentenceIndex} color={isDimmed ? colors.darkTextSecondary : colors.darkTextPrimary}>
+                {bindNumbersToUnits(sentence)}{' '}
+              </Span>
+            )
+          })}
+        </Text>
+        {children}
+      </ScrollView>
+      <LinearGradient colors={FADE_COLORS.toReversed()} style={[styles.fade, styles.topFade]} />
+      <LinearGradient colors={FADE_COLORS} style={[styles.fade, styles.bottomFade]} />
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   content: { gap: spacing.gutter, padding: spacing.gutter, paddingTop: spacing.sm },
-  compactText: { fontSize: 25, lineHeight: 33 },
+  mediumText: { fontSize: 25, lineHeight: 33 },
+  smallText: { fontSize: 21, lineHeight: 28 },
+  fade: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  topFade: { top: 0, height: spacing.sm },
+  bottomFade: { bottom: 0, height: spacing.gutter },
 })

@@ -7,7 +7,7 @@ import * as spacing from '../../style/spacing'
 import { Icon } from '../core/Icon'
 import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
-import { TimerChips } from '../timers/TimerChips'
+import { TimerSummary } from '../timers/TimerSummary'
 
 /** The position in the recipe, with the running timers and the way to the ingredient checklist. */
 export function StepProgress({ stepIndex, stepCount, isFinished, onShowIngredients }) {
@@ -25,7 +25,7 @@ export function StepProgress({ stepIndex, stepCount, isFinished, onShowIngredien
         <Text variant='label' role='heading' color={colors.darkAccent} maxFontSizeMultiplier={1.3}>
           {isFinished ? 'All done' : `Step ${stepIndex + 1} of ${stepCount}`}
         </Text>
-        {hasTimers && <TimerChips timers={timers} />}
+        <View style={styles.timers}>{hasTimers && <TimerSummary timers={timers} isCompact />}</View>
         <Touchable aria-label='Ingredients' style={styles.ingredientsButton} onPress={onShowIngredients}>
           <Icon name='format-list-checks' color={colors.darkTextPrimary} />
           {!hasTimers && (
@@ -44,7 +44,8 @@ const styles = StyleSheet.create({
   segments: { flexDirection: 'row', gap: 3 },
   segment: { flex: 1, height: 5, borderRadius: radii.round, backgroundColor: colors.darkBorder },
   reachedSegment: { backgroundColor: colors.accent },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  timers: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end', marginLeft: spacing.sm },
   ingredientsButton: {
     flexDirection: 'row',
     alignItems: 'center',

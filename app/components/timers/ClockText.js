@@ -7,5 +7,5 @@ export function ClockText({ style, ...textProps }) {
 }
 
 const styles = StyleSheet.create({
-  clock: { fontVariant: ['tabular-nums'] },
+  clock: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 })

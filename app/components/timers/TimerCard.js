@@ -68,30 +68,28 @@ export function TimerCard({ timer, isInStep = false }) {
 
   return (
     <Card style={[styles.card, { backgroundColor: palette.card }]}>
-      <View style={styles.row}>
-        <View accessible role='timer' aria-label={description}>
-          <Text variant='label' color={palette.accent}>
-            {status === 'paused' ? 'Paused' : name}
-          </Text>
-          <ClockText variant='step' color={clockColor} style={styles.clock}>
-            {clockText}
-          </ClockText>
-        </View>
-        <TimerButtons timer={timer} name={name} status={status} palette={palette} />
-      </View>
-      {!isInStep && (
-        <Text variant='caption' color={palette.mutedText}>
-          {formatTimerSource(timer)}
+      <View accessible role='timer' aria-label={`${description} ${formatTimerSource(timer)}`} style={styles.text}>
+        <Text variant='label' color={palette.accent}>
+          {status === 'paused' ? `${name} · paused` : name}
         </Text>
-      )}
+        <ClockText color={clockColor} numberOfLines={1} adjustsFontSizeToFit style={styles.clock}>
+          {clockText}
+        </ClockText>
+        {!isInStep && (
+          <Text variant='caption' color={palette.mutedText} numberOfLines={2}>
+            {formatTimerSource(timer)}
+          </Text>
+        )}
+      </View>
+      <TimerButtons timer={timer} name={name} status={status} palette={palette} />
     </Card>
   )
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.md, paddingVertical: 10 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  card: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.md, paddingVertical: 10 },
+  text: { flex: 1 },
   clock: { fontSize: 26, lineHeight: 32 },
   buttons: { flexDirection: 'row', gap: spacing.xs },
-  extendButton: { paddingHorizontal: spacing.sm, borderRadius: radii.round },
+  extendButton: { paddingHorizontal: spacing.xs, borderRadius: radii.round },
 })

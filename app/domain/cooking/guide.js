@@ -12,6 +12,7 @@ const OVERLAPPING_STEP = /^(meanwhile|while|in the meantime)\b/i
 /**
  * @typedef {object} CookingStep
  * @property {string[]} sentences
+ * @property {string[]} spokenSentences The same sentences in words. The first begins with the step's number.
  * @property {{ rowIndex: number, amount: string, name: string }[]} ingredients amount is empty at a later mention.
  * @property {import('./timers').TimerPreset[]} timerPresets
  * @property {boolean} overlapsNextStep Whether the next step is done during this one.

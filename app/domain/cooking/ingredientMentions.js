@@ -1,7 +1,7 @@
-import { getIngredientTerms, splitWords } from './ingredientTerms'
+import { getIngredientTerms, tokenizeText } from './ingredientTerms'
 
 // These are verbs unless an article precedes them.
-const VERB_TERMS = splitWords('chop roll roast fry mince')
+const VERB_TERMS = tokenizeText('chop roll roast fry mince')
 const ENDS_WITH_ARTICLE = /\b(the|a|each)$/
 
 function isIngredientMention({ term, precedingText }, nextWord) {
@@ -10,11 +10,13 @@ function isIngredientMention({ term, precedingText }, nextWord) {
 
 /** @returns {{ term: string, precedingText: string }[]} Whole-word matches; of overlapping terms, the longest wins. */
 function findTerms(text, termsLongestFirst) {
-  const words = splitWords(text)
+  const words = tokenizeText(text)
+  const wordSet = new Set(words)
+  const candidateTerms = termsLongestFirst.filter(term => term.every(word => wordSet.has(word)))
   const matches = []
   let previousEndIndex = 0
   for (const startIndex of words.keys()) {
-    const termWords = termsLongestFirst.find(term => term.every((word, offset) => word === words[startIndex + offset]))
+    const termWords = candidateTerms.find(term => term.every((word, offset) => word === words[startIndex + offset]))
     if (termWords && startIndex >= previousEndIndex) {
       const match = { term: termWords.join(' '), precedingText: words.slice(previousEndIndex, startIndex).join(' ') }
       previousEndIndex = startIndex + termWords.length
@@ -47,7 +49,7 @@ function resolveTerm(term, { rows, usedTerms, mentionedRows }) {
  * @param {import('../catalog').Recipe} recipe
  * @param {Map<string, import('../catalog').Ingredient>} ingredientsById
  * @returns {{ rowIndex: number, precedingText: string }[][]} For each step, the rows that it mentions, in text order.
- *   precedingText is the words since the previous mention, as splitWords returns them, joined by spaces.
+ *   precedingText is the words since the previous mention, as tokenizeText returns them, joined by spaces.
  */
 export function findIngredientMentions(recipe, ingredientsById) {
   const rows = recipe.ingredients.map((row, rowIndex) => ({ rowIndex, ...getIngredientTerms(row, ingredientsById) }))

@@ -1,9 +1,11 @@
 import { getLineageIds } from '../catalog'
+import { splitWords } from '../search/words'
 
+const PUNCTUATION = /([,.;:()])/
 // A cook leaves out such a last word: "the sirloin" for sirloin steak, "the cinnamon" for cinnamon stick.
-const OPTIONAL_LAST_WORDS = splitWords('steak sauce paste extract pod stick mushroom cheese seed sheet')
+const OPTIONAL_LAST_WORDS = tokenizeText('steak sauce paste extract pod stick mushroom cheese seed sheet')
 // Alone, such a last word more often means something else in a step: "the sauce", "the juices".
-const AMBIGUOUS_LAST_WORDS = splitWords(
+const AMBIGUOUS_LAST_WORDS = tokenizeText(
   'sauce paste powder juice fat white green leaf seed stick sheet round slice piece mix',
 )
 
@@ -14,17 +16,13 @@ function stemWord(word) {
     .replace(/(?<=o|ch|sh)es$|(?<!s)s$/, '')
 }
 
-/** @returns {string[]} The words of text without case, accents or plurals. Each punctuation mark is a word too. */
-export function splitWords(text) {
-  const foldedText = text
-    .normalize('NFD')
-    .replace(/[\p{M}'’]/gu, '')
-    .toLowerCase()
-  return (foldedText.match(/[\p{L}\d]+|[^\s-]/gu) ?? []).map(stemWord)
+/** @returns {string[]} The words of text without case, accents or plurals, and the punctuation between them. */
+export function tokenizeText(text) {
+  return text.split(PUNCTUATION).flatMap(part => (PUNCTUATION.test(part) ? part : splitWords(part).map(stemWord)))
 }
 
 function formatTerm(name) {
-  return splitWords(name).join(' ')
+  return tokenizeText(name).join(' ')
 }
 
 /** @returns {string[]} "dried red chili" gives "red chili" and "chili"; "sirloin steak" gives "steak" and "sirloin". */

@@ -19,3 +19,8 @@ export const NUMBER_WORDS = `(?:${TENS_WORDS.join('|')})(?:[ -](?:${SMALL_NUMBER
 export function parseNumberWords(text) {
   return text.split(/[ -]/).reduce((total, word) => total + VALUE_BY_WORD.get(word), 0)
 }
+
+/** @returns {string} text with a no-break space after each number, so that "15 minutes" stays on one line. */
+export function bindNumbersToUnits(text) {
+  return text.replace(/(?<=\p{N}) (?=[\p{L}°])/gu, '\u00a0')
+}

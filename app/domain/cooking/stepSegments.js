@@ -1,5 +1,6 @@
 import { convertTemperatures } from '../quantity/convertTemperatures'
 import { findDurations } from './durations'
+import { bindNumbersToUnits } from './numbers'
 import { buildTimerPresets } from './timers'
 
 /**
@@ -12,11 +13,12 @@ export function buildStepSegments(recipe, unitSystem) {
     const text = convertTemperatures(step, unitSystem)
     const durations = findDurations(text)
     const presets = buildTimerPresets(recipe, stepIndex, durations)
+    const sliceText = (startIndex, endIndex) => bindNumbersToUnits(text.slice(startIndex, endIndex))
 
     const leadingSegments = durations.flatMap(({ startIndex, endIndex }, durationIndex) => [
-      { text: text.slice(durations[durationIndex - 1]?.endIndex, startIndex) },
-      { text: text.slice(startIndex, endIndex), preset: presets[durationIndex] },
+      { text: sliceText(durations[durationIndex - 1]?.endIndex, startIndex) },
+      { text: sliceText(startIndex, endIndex), preset: presets[durationIndex] },
     ])
-    return [...leadingSegments, { text: text.slice(durations.at(-1)?.endIndex) }]
+    return [...leadingSegments, { text: sliceText(durations.at(-1)?.endIndex) }]
   })
 }

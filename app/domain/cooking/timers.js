@@ -65,9 +65,12 @@ export function getAlertDelays(deadlineMs, nowMs) {
   return ALERT_OFFSETS_MS.map(offsetMs => deadlineMs + offsetMs - nowMs).filter(delayMs => delayMs >= 0)
 }
 
-/** Replaces an earlier run of preset. */
+/** Replaces an earlier run of preset. It also dismisses the recipe's expired timers, since the cook has moved on. */
 export function startTimer(timers, preset, nowMs) {
-  return insertTimer(timers, { ...preset, deadlineMs: nowMs + preset.durationSec * 1000, pausedAtMs: null })
+  const keptTimers = timers.filter(
+    timer => timer.recipeId !== preset.recipeId || getTimerStatus(timer, nowMs) !== 'expired',
+  )
+  return insertTimer(keptTimers, { ...preset, deadlineMs: nowMs + preset.durationSec * 1000, pausedAtMs: null })
 }
 
 export function insertTimer(timers, timer) {

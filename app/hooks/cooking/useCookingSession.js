@@ -38,7 +38,7 @@ export function useCookingSession(recipe, { servings, isAutoAdvanceSuspended }) 
   const { stepIndex } = playback
   const step = steps[stepIndex]
   const isFinished = playback.phase === 'finished'
-  const { hasRunningTimer, startPreset, runTimerCommand } = useStepTimers(step.timerPresets)
+  const { hasActiveTimer, startPreset, runTimerCommand } = useStepTimers(step.timerPresets)
 
   function handleVoiceCommand(command) {
     const requestedIngredients = { ingredients: step.ingredients, allIngredients: ingredients }[command]
@@ -57,7 +57,7 @@ export function useCookingSession(recipe, { servings, isAutoAdvanceSuspended }) 
 
   const isAdvanceDue = settings.autoAdvance && canAutoAdvance(playback) && !isAutoAdvanceSuspended
   const countdownSec = useCountdown({
-    isRunning: isAdvanceDue && !hasRunningTimer && !isAnnouncing && !voice.isCommandPending,
+    isRunning: isAdvanceDue && !hasActiveTimer && !isAnnouncing && !voice.isCommandPending,
     durationSec: getStepDelay({ ...settings, voiceCommands: voice.isEnabled }),
     onElapsed: advanceStep,
   })
@@ -84,8 +84,8 @@ export function useCookingSession(recipe, { servings, isAutoAdvanceSuspended }) 
     playback,
     isFinished,
     isResumed: initialStepIndex > 0 && stepIndex === initialStepIndex,
-    hasRunningTimer,
-    isWaitingForTimer: isAdvanceDue && hasRunningTimer,
+    hasActiveTimer,
+    isWaitingForTimer: isAdvanceDue && hasActiveTimer,
     countdownSec,
     voice,
     checkedRowIndexes,

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { resolveTimerCommand } from '../../domain/cooking/timerCommands'
-import { getPresetTimers, getTimerStatus } from '../../domain/cooking/timers'
+import { isPresetIdle } from '../../domain/cooking/timers'
 import { useClockValue } from '../timers/useClockValue'
 import { useTimers } from '../timers/useTimers'
 
@@ -8,9 +8,7 @@ import { useTimers } from '../timers/useTimers'
 export function useStepTimers(presets) {
   const { timers, startTimer, stopTimer, extendTimer } = useTimers()
   const [lastPresetId, setLastPresetId] = useState(null)
-  const hasRunningTimer = useClockValue(nowMs =>
-    getPresetTimers(timers, presets).some(timer => getTimerStatus(timer, nowMs) === 'running'),
-  )
+  const hasActiveTimer = useClockValue(nowMs => presets.some(preset => !isPresetIdle(timers, preset, nowMs)))
 
   function startPreset(preset) {
     setLastPresetId(preset.id)
@@ -25,5 +23,5 @@ export function useStepTimers(presets) {
     return reply
   }
 
-  return { hasRunningTimer, startPreset, runTimerCommand }
+  return { hasActiveTimer, startPreset, runTimerCommand }
 }

@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query'
 import { useAnnouncer } from '../../context/AnnouncerContext'
 import { useServices } from '../../context/ServicesContext'
+import { useToast } from '../../context/ToastContext'
 import { useSettings } from '../useSettings'
 
 const STATUS_QUERY_KEY = ['recognitionStatus']
@@ -10,6 +11,7 @@ export function useVoiceSetting() {
   const { notifications, speechRecognition } = useServices().adapters
   const { isScreenReaderEnabled } = useAnnouncer()
   const { settings, changeSettings } = useSettings()
+  const showToast = useToast()
   const queryClient = useQueryClient()
   const { data: recognitionStatus, refetch } = useQuery({
     queryKey: STATUS_QUERY_KEY,
@@ -29,13 +31,21 @@ export function useVoiceSetting() {
     await refetch()
   }
 
+  async function downloadModel() {
+    showToast('Downloading the speech pack…')
+    await speechRecognition
+      .downloadModel()
+      .catch(() => showToast('The speech pack didn’t download. Check your connection and try again.'))
+    await refetch()
+  }
+
   return {
     status,
     isEnabled: settings.voiceCommands && status === 'ready',
     canEnable: status === 'ready' || status === 'permissionNeeded',
     setEnabled: isEnabled => (isEnabled ? enableVoiceCommands() : changeSettings({ voiceCommands: false })),
     reportFailure: failureStatus => queryClient.setQueryData(STATUS_QUERY_KEY, failureStatus),
-    downloadModel: () => speechRecognition.downloadModel().then(() => refetch()),
+    downloadModel,
     openSettings: speechRecognition.openSettings,
   }
 }

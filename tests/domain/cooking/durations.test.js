@@ -61,6 +61,7 @@ test.each([
   ['Stir-fry the garlic for 30 seconds.', 'stir-fry'],
   ['Gently whisk the eggs for 1 minute.', 'whisk'],
   ['Toss with the salt and leave for 10 minutes.', 'rest'],
+  ['Let the bowls rest for 3 minutes.', 'rest'],
   ['Beat the rest of the butter and brown sugar for 3 minutes.', 'beat'],
   ['Sear the beef. Let the pressure fall, about 15 minutes.', null],
 ])('names the timer of "%s" %s', (text, expectedVerb) => {

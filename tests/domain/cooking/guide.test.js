@@ -122,6 +122,12 @@ test('does not scale times', () => {
   expect(guide.steps[0].timerPresets).toMatchObject([{ durationSec: 180 }])
 })
 
+test('marks a step that the next one overlaps', () => {
+  const guide = buildGuide({ steps: ['Simmer for 1 hour.', 'Meanwhile, cook the rice.', 'Serve.'] })
+
+  expect(guide.steps.map(step => step.overlapsNextStep)).toEqual([true, false, false])
+})
+
 test('describes ingredients in a sentence', () => {
   const ingredients = [
     { amount: '6 cloves', name: 'garlic' },

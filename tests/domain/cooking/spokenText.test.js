@@ -13,6 +13,7 @@ test.each([
   ['500g', '500 grams'],
   ['1.5 L', '1.5 liters'],
   ['2 cm cubes', '2 centimeter cubes'],
+  ['5 cm across', '5 centimeters across'],
   ['3 mm thick', '3 millimeters thick'],
   ['5-10 mins', '5 to 10 minutes'],
   ['200 °C', '200 degrees Celsius'],

@@ -23,6 +23,15 @@ test('starting a preset again replaces its timer', () => {
   expect(startTimer([timer], buildTimerPreset(), MINUTE_MS)).toMatchObject([{ deadlineMs: 240_000 }])
 })
 
+test('starting a preset dismisses the expired timers of its recipe only', () => {
+  const timers = [timer, buildTimer({ id: 'borscht', recipeId: 'borscht' })]
+
+  expect(startTimer(timers, buildTimerPreset({ id: 'rest' }), 4 * MINUTE_MS)).toMatchObject([
+    { id: 'borscht' },
+    { id: 'rest' },
+  ])
+})
+
 test('expires at its deadline', () => {
   expect(getTimerStatus(timer, 3 * MINUTE_MS)).toBe('expired')
 })

@@ -1,35 +1,27 @@
 import { StyleSheet } from 'react-native'
-import { useServices } from '../../context/ServicesContext'
 import { formatCount } from '../../domain/text'
 import * as colors from '../../style/colors'
-import * as sizes from '../../style/sizes'
-import * as spacing from '../../style/spacing'
-import { CheckMark } from '../core/CheckMark'
+import { CheckboxRow } from '../core/CheckboxRow'
 import { RowGroup } from '../core/RowGroup'
 import { LabeledSection } from '../core/Section'
 import { Sheet } from '../core/Sheet'
 import { Span, Text } from '../core/Text'
-import { Touchable } from '../core/Touchable'
 
-function ChecklistRow({ amount, name, note, isChecked, onPress }) {
+function ChecklistRow({ amount, name, note, isChecked, onToggle }) {
   return (
-    <Touchable role='checkbox' aria-checked={isChecked} style={styles.row} onPress={onPress}>
-      <CheckMark isChecked={isChecked} />
-      <Text style={[styles.text, isChecked && styles.checkedText]}>
+    <CheckboxRow isChecked={isChecked} onToggle={onToggle}>
+      <Text style={isChecked && styles.checkedText}>
         {Boolean(amount) && <Span isBold>{amount} </Span>}
         {name}
         {Boolean(note) && <Span color={colors.textSecondary}>, {note}</Span>}
       </Text>
-    </Touchable>
+    </CheckboxRow>
   )
 }
 
-export function IngredientChecklistSheet({ ingredients, servings, checkedRowIndexes, onChange, onClose }) {
-  const { haptics } = useServices().adapters
-
+export function CookingChecklistSheet({ ingredients, servings, checkedRowIndexes, onChange, onClose }) {
   function toggleRow(rowIndex) {
     const otherIndexes = checkedRowIndexes.filter(checkedIndex => checkedIndex !== rowIndex)
-    haptics.signalSelection()
     onChange(checkedRowIndexes.includes(rowIndex) ? otherIndexes : [...otherIndexes, rowIndex])
   }
 
@@ -44,7 +36,7 @@ export function IngredientChecklistSheet({ ingredients, servings, checkedRowInde
               key={rowIndex}
               {...ingredient}
               isChecked={checkedRowIndexes.includes(rowIndex)}
-              onPress={() => toggleRow(rowIndex)}
+              onToggle={() => toggleRow(rowIndex)}
             />
           ))}
         </RowGroup>
@@ -54,7 +46,5 @@ export function IngredientChecklistSheet({ ingredients, servings, checkedRowInde
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget },
-  text: { flex: 1, paddingVertical: spacing.sm },
   checkedText: { color: colors.textSecondary, textDecorationLine: 'line-through' },
 })

@@ -1,0 +1,33 @@
+import { settingsCollection } from '../../app/store/collections/settings'
+import { buildProgress } from '../../tests/support/cookingFactories'
+import { openApp, pressButton } from './app'
+
+/** @returns A value for the settings collection. */
+export function buildSettings(overrides) {
+  return { ...settingsCollection.defaultValue, ...overrides }
+}
+
+/** Presets fields of the state in dev/adapters/cooking.js. Call it before openApp. */
+export function configureStandIns(page, state) {
+  return page.addInitScript(initialState => (globalThis.cookingStandIns = initialState), state)
+}
+
+export function readStandIn(page, fieldName) {
+  return page.evaluate(name => globalThis.cookingStandIns[name], fieldName)
+}
+
+export function waitUntilListening(page) {
+  return page.waitForFunction(() => globalThis.cookingStandIns.sayPhrase)
+}
+
+export async function sayPhrase(page, phrase) {
+  await waitUntilListening(page)
+  await page.evaluate(transcript => globalThis.cookingStandIns.sayPhrase(transcript), phrase)
+}
+
+/** Launches the app and continues a recipe, by default Mongolian Beef, from Home. */
+export async function continueCooking(page, progress, stored) {
+  const cookingProgress = [buildProgress({ recipeId: 'mongolian-beef', updatedAtMs: Date.now(), ...progress })]
+  await openApp(page, { stored: { cookingProgress, ...stored } })
+  await pressButton(page, /^Continue cooking/)
+}
