@@ -5,8 +5,30 @@ const PREVIEW_CSS = `
   input, textarea { outline: none }
   * { scrollbar-width: none }
 `
+const MAX_TAP_DISTANCE = 10
+
+/** A browser also sends a click after a mouse drag, and after a long press to whatever replaced the pressed element. */
+function suppressClicksAfterGestures() {
+  let pressEvent
+
+  function filterClick(event) {
+    // detail is 0 for a click from the keyboard or a script.
+    if (event.detail === 0) {
+      return
+    }
+    const distance = Math.hypot(event.clientX - pressEvent.clientX, event.clientY - pressEvent.clientY)
+    const isMouseDrag = pressEvent.pointerType === 'mouse' && distance > MAX_TAP_DISTANCE
+    if (isMouseDrag || !pressEvent.target.isConnected) {
+      event.stopPropagation()
+    }
+  }
+
+  window.addEventListener('pointerdown', event => (pressEvent = event), { capture: true })
+  window.addEventListener('click', filterClick, { capture: true })
+}
 
 export function applyBrowserWorkarounds() {
+  suppressClicksAfterGestures()
   // BottomSheetTextInput calls this on blur, and react-native-web has it only under its older name.
   TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField
   document.head.insertAdjacentHTML('beforeend', `<style>${PREVIEW_CSS}</style>`)

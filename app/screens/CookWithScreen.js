@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
-import { ChipGroup } from '../components/core/Chip'
 import { EmptyState } from '../components/core/EmptyState'
 import { Header } from '../components/core/Header'
 import { Screen } from '../components/core/Screen'
@@ -21,7 +20,7 @@ function EmptyPantry({ pantry }) {
         title='What’s in your kitchen?'
         message='Add what you have to see matching recipes.'
       >
-        <QuickSuggestions pantry={pantry} Container={ChipGroup} style={styles.quickSuggestions} />
+        <QuickSuggestions pantry={pantry} style={styles.quickSuggestions} />
       </EmptyState>
     </ScrollContent>
   )

@@ -15,8 +15,6 @@ import { captureAllSizes, captureScreen } from '../support/screenshots'
 const bookmarks = buildBookmarks(['orange-beef', 'smash-burger'])
 const shoppingList = buildCatalogList('mongolian-beef', 'orange-beef')
 
-test.use({ locale: 'en-GB', timezoneId: 'UTC' })
-
 test('Shopping List', async ({ page }) => {
   await openShoppingList(page, shoppingList)
   await getCheckbox(page, /garlic$/).click()
@@ -95,8 +93,9 @@ test('Home and the sheets of Recipe Detail', async ({ page }) => {
   await captureAllSizes(page, 'add-to-plan')
   await pressButton(page, 'Close')
   await pressButton(page, 'Add to shopping list')
-  await getCheckbox(page, /garlic$/).click()
   await captureAllSizes(page, 'add-to-shopping')
+  await getCheckbox(page, /soy sauce$/).click()
+  await captureScreen(page, 'add-to-shopping-unchecked')
   await pressButton(page, /^Add \d+ items/)
   await pressButton(page, 'Add to shopping list')
   await captureScreen(page, 'add-to-shopping-again')

@@ -1,8 +1,7 @@
 import { buildMenuPlan } from '../../tests/support/planning'
-import { openApp, openTab, pressButton } from './app'
+import { expect, openApp, openTab, pressButton } from './app'
 
-/** Noon on Monday. With the locale en-GB, that day starts the week. */
-export const MONDAY_NOON = '2027-01-11T12:00:00Z'
+export const MONDAY_NOON = new Date(2027, 0, 11, 12)
 
 export const WEEK_PLAN = buildMenuPlan(
   ['2027-01-11', 'lunch', 'beef-pho'],
@@ -35,4 +34,17 @@ export function getCheckbox(page, name) {
 
 export function getDragHandle(page, name) {
   return page.getByRole('button', { name: `Move or remove ${name}`, exact: true })
+}
+
+/** A recycling list positions its rows absolutely, so their document order is not their order on screen. */
+export function readTopToBottom(locator) {
+  return locator.evaluateAll(elements =>
+    elements
+      .sort((first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top)
+      .map(element => element.ariaLabel ?? element.textContent),
+  )
+}
+
+export function expectRows(page, expectedLabels) {
+  return expect.poll(() => readTopToBottom(page.getByRole('checkbox'))).toEqual(expectedLabels)
 }

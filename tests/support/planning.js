@@ -1,3 +1,4 @@
+import { getGenericName } from '../../app/domain/getGenericName'
 import { shiftDate } from '../../app/domain/plan/dates'
 import { MEAL_SLOTS } from '../../app/domain/plan/entries'
 import { formatLine } from '../../app/domain/shopping/format'
@@ -76,7 +77,7 @@ export function buildFullPlan(firstDate, dayCount) {
 export function buildPantry(...ingredientIds) {
   return ingredientIds.map((ingredientId, index) => ({
     ingredientId,
-    name: catalog.ingredientsById.get(ingredientId)?.name ?? ingredientId,
+    name: getGenericName(catalog.ingredientsById.get(ingredientId) ?? { name: ingredientId }),
     addedAt: new Date(Date.UTC(2027, 0, 1, 0, index)).toISOString(),
   }))
 }

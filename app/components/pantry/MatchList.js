@@ -35,7 +35,9 @@ export function MatchList({ pantry }) {
     <View style={styles.header}>
       <View style={styles.chips}>
         <PantryChips pantry={pantry} />
-        <QuickSuggestions pantry={pantry} Container={Carousel} />
+        <Carousel>
+          <QuickSuggestions pantry={pantry} style={styles.quickSuggestions} />
+        </Carousel>
       </View>
       <HiddenRecipesNotice hiddenCount={hiddenCount} />
       {matches.length > 0 && <Section title='You could make' />}
@@ -59,4 +61,5 @@ const styles = StyleSheet.create({
   content: { paddingTop: spacing.xs },
   header: { gap: spacing.gutter, paddingBottom: spacing.md },
   chips: { gap: spacing.sm },
+  quickSuggestions: { flexWrap: 'nowrap' },
 })

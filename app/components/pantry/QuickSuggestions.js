@@ -2,17 +2,13 @@ import { getGenericName } from '../../domain/getGenericName'
 import { getQuickSuggestions } from '../../domain/pantry/items'
 import { capitalize } from '../../domain/text'
 import { useCatalog } from '../../hooks/useCatalog'
-import { Chip } from '../core/Chip'
+import { Chip, ChipGroup } from '../core/Chip'
 
-/** @param {{ Container: React.ComponentType }} props Container lays out the chips and takes style. */
-export function QuickSuggestions({ pantry, Container, ...containerProps }) {
+export function QuickSuggestions({ pantry, style }) {
   const ingredients = getQuickSuggestions(pantry.items, useCatalog().ingredientsById)
 
-  if (ingredients.length === 0) {
-    return null
-  }
   return (
-    <Container {...containerProps}>
+    <ChipGroup style={style}>
       {ingredients.map(ingredient => (
         <Chip
           key={ingredient.id}
@@ -22,6 +18,6 @@ export function QuickSuggestions({ pantry, Container, ...containerProps }) {
           onPress={() => pantry.addIngredients([ingredient])}
         />
       ))}
-    </Container>
+    </ChipGroup>
   )
 }

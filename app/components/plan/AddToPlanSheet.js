@@ -15,6 +15,7 @@ import { RowGroup } from '../core/RowGroup'
 import { Sheet } from '../core/Sheet'
 import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
+import { useCloseAndRun } from '../core/useCloseAndRun'
 import { CatalogPhoto } from '../recipe/CatalogPhoto'
 import { ServingsStepper } from '../recipe/ServingsStepper'
 import { DatePicker } from './DatePicker'
@@ -43,6 +44,7 @@ function SlotOption({ slot, meal, isSelected, onPress }) {
 }
 
 export function AddToPlanSheet({ recipe, initialServings, onClose }) {
+  const closeAndRun = useCloseAndRun(onClose)
   const week = useWeek()
   const { planMeal } = usePlanEdits()
   const [selectedSlot, setSelectedSlot] = useState(getDefaultSlot(recipe))
@@ -50,10 +52,7 @@ export function AddToPlanSheet({ recipe, initialServings, onClose }) {
   const target = { date: week.selectedDate, slot: selectedSlot, servings }
   const replacedMeal = week.findMeal(target)
 
-  function handleConfirm() {
-    onClose()
-    planMeal(recipe, target)
-  }
+  const handleConfirm = () => closeAndRun(() => planMeal(recipe, target))
 
   const confirmLabel = replacedMeal ? `Replace ${replacedMeal.entry.recipeName}` : `Add to ${formatSlot(target)}`
 

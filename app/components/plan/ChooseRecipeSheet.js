@@ -10,6 +10,7 @@ import { SearchField } from '../core/SearchField'
 import { LabeledSection } from '../core/Section'
 import { Sheet } from '../core/Sheet'
 import { TextButton } from '../core/TextButton'
+import { useCloseAndRun } from '../core/useCloseAndRun'
 import { HiddenRecipesNotice } from '../exclusions/HiddenRecipesNotice'
 import { RecipeRow } from '../recipe/RecipeRow'
 
@@ -71,12 +72,10 @@ function RecipeBrowser({ slot, onChoose }) {
 
 /** @param {{ target: { date: string, slot: string, servings?: number } }} props */
 export function ChooseRecipeSheet({ target, onClose }) {
+  const closeAndRun = useCloseAndRun(onClose)
   const { planMeal } = usePlanEdits()
 
-  function handleChoose(recipe) {
-    onClose()
-    planMeal(recipe, target)
-  }
+  const handleChoose = recipe => closeAndRun(() => planMeal(recipe, target))
 
   return (
     <Sheet isTall title={`Plan ${formatSlot(target)}`} onClose={onClose}>

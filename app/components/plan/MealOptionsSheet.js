@@ -7,6 +7,7 @@ import { Notice } from '../core/Notice'
 import { Row } from '../core/Row'
 import { RowGroup } from '../core/RowGroup'
 import { Sheet } from '../core/Sheet'
+import { useCloseAndRun } from '../core/useCloseAndRun'
 import { RecipeRow } from '../recipe/RecipeRow'
 import { ServingsStepper } from '../recipe/ServingsStepper'
 
@@ -32,12 +33,7 @@ function RecipeControls({ entry, recipe, onOpen }) {
 
 export function MealOptionsSheet({ meal: { entry, recipe }, onReplace, onRemove, onClose }) {
   const showRecipe = useShowRecipe()
-
-  function closeAndRun(action) {
-    onClose()
-    action(entry)
-  }
-
+  const closeAndRun = useCloseAndRun(onClose)
   const handleOpen = () => closeAndRun(() => showRecipe(recipe, entry.servings))
 
   return (
@@ -52,8 +48,13 @@ export function MealOptionsSheet({ meal: { entry, recipe }, onReplace, onRemove,
         <Notice tone='warning'>{entry.recipeName} is no longer in the cookbook.</Notice>
       )}
       <RowGroup>
-        <Row icon='swap-horizontal' label='Replace recipe' onPress={() => closeAndRun(onReplace)} />
-        <Row icon='trash-can-outline' label='Remove from plan' isDestructive onPress={() => closeAndRun(onRemove)} />
+        <Row icon='swap-horizontal' label='Replace recipe' onPress={() => closeAndRun(() => onReplace(entry))} />
+        <Row
+          icon='trash-can-outline'
+          label='Remove from plan'
+          isDestructive
+          onPress={() => closeAndRun(() => onRemove(entry))}
+        />
       </RowGroup>
     </Sheet>
   )

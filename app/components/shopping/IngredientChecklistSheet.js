@@ -16,6 +16,7 @@ import { RowGroup } from '../core/RowGroup'
 import { Sheet } from '../core/Sheet'
 import { TextButton } from '../core/TextButton'
 import { Touchable } from '../core/Touchable'
+import { useCloseAndRun } from '../core/useCloseAndRun'
 import { ServingsStepper } from '../recipe/ServingsStepper'
 import { AmountText } from './AmountText'
 
@@ -30,6 +31,7 @@ function ChecklistRow({ row, scaleFactor, isChecked, onPress }) {
 }
 
 export function IngredientChecklistSheet({ recipe, initialServings, onClose }) {
+  const closeAndRun = useCloseAndRun(onClose)
   const { haptics } = useServices().adapters
   const { addRecipe } = useShoppingAdditions()
   const isListed = getRecipeLines(useShoppingLines(), recipe.id).length > 0
@@ -42,10 +44,7 @@ export function IngredientChecklistSheet({ recipe, initialServings, onClose }) {
     setUncheckedRows(current => (current.includes(row) ? current.filter(other => other !== row) : [...current, row]))
   }
 
-  function handleAdd() {
-    onClose()
-    addRecipe(recipe, { rows, servings })
-  }
+  const handleAdd = () => closeAndRun(() => addRecipe(recipe, { rows, servings }))
 
   const addLabel = rows.length === 0 ? 'Choose what to add' : `Add ${formatCount(rows.length, 'item')}`
   const addButton = (
@@ -56,7 +55,7 @@ export function IngredientChecklistSheet({ recipe, initialServings, onClose }) {
     <Sheet title='Add to shopping list' footer={addButton} onClose={onClose}>
       {isListed && (
         <Notice tone='accent' icon='basket-check-outline'>
-          This recipe is already on your list. Anything you add goes on top.
+          This recipe is already on your list. Adding it again increases the amounts.
         </Notice>
       )}
       <View style={styles.controls}>

@@ -7,15 +7,12 @@ import { Button } from '../core/Button'
 import { LabeledSection } from '../core/Section'
 import { Sheet } from '../core/Sheet'
 import { Text } from '../core/Text'
+import { useCloseAndRun } from '../core/useCloseAndRun'
 
 /** Buttons for what dragging and swiping do. It stays open after a move, so that a row can be moved several times. */
 export function RowOptionsSheet({ item: { row, rowIndex, section }, onClose }) {
+  const closeAndRun = useCloseAndRun(onClose)
   const { labels, moveActions, removeRow } = useShoppingRow(row)
-
-  function handleRemove() {
-    onClose()
-    removeRow()
-  }
 
   return (
     <Sheet title={capitalize(labels.text)} onClose={onClose}>
@@ -30,7 +27,7 @@ export function RowOptionsSheet({ item: { row, rowIndex, section }, onClose }) {
             <Button key={name} variant='secondary' style={styles.moveButton} {...buttonProps} />
           ))}
         </View>
-        <Button variant='danger' icon='trash-can-outline' label='Remove' onPress={handleRemove} />
+        <Button variant='danger' icon='trash-can-outline' label='Remove' onPress={() => closeAndRun(removeRow)} />
       </LabeledSection>
     </Sheet>
   )

@@ -49,7 +49,7 @@ export const ShoppingRow = memo(function ShoppingRow({
         <RowContent
           labels={labels}
           isChecked={row.line.checked}
-          hasDivider={row.previousLineId !== undefined}
+          hasDivider={row.previousLineId !== undefined && dragOffset === undefined}
           handle={handle}
           accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
           onAccessibilityAction={handleAccessibilityAction}

@@ -1,5 +1,12 @@
+import { convertAmount, needsConversion } from '../quantity/convertAmount'
 import { formatIngredientRow } from '../quantity/formatIngredientRow'
 import { sumQuantities } from './lines'
+
+/** A metric total moves to the larger unit without rounding, so 500 g and 750 g make 1.25 kg. */
+function getTotalAmount(sources, unit) {
+  const amount = { quantity: sumQuantities(sources), unit }
+  return needsConversion(unit, 'metric') ? amount : convertAmount(amount, 'metric')
+}
 
 function formatCaption(line, recipeId) {
   const otherSources = line.recipeQuantities.filter(source => source.recipeId !== recipeId)
@@ -21,8 +28,7 @@ export function formatLine(line, { catalog, unitSystem, recipeId = null }) {
   const row = {
     ingredientId: line.ingredientId,
     name: catalog.ingredientsById.get(line.ingredientId)?.name ?? line.label,
-    quantity: sumQuantities(sources),
-    unit: line.unit,
+    ...getTotalAmount(sources, line.unit),
   }
   const isScaled = sources.some(source => source.isScaled)
   const { amount, name } = formatIngredientRow(row, { catalog, unitSystem, isScaled })

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useServices } from '../../context/ServicesContext'
 import { useToast } from '../../context/ToastContext'
+import { getUnlistedRows } from '../../domain/pantry/rankRecipes'
 import { createRecipeLines, createTextLine } from '../../domain/shopping/lines'
 import { addLines, replacePlannedLines } from '../../domain/shopping/merge'
 import { formatCount } from '../../domain/text'
@@ -22,11 +23,18 @@ export function useShoppingAdditions() {
     }
   }
 
-  /** @param {{ rows: import('../../domain/catalog').RecipeIngredient[], servings?: number }} options */
+  /** @param {{ rows: import('../../domain/catalog').RecipeIngredient[], servings: number }} options */
   function addRecipe(recipe, options) {
     const newLines = createRecipeLines(recipe, { catalog, ...options })
     const message = `Added ${formatCount(newLines.length, 'item')} to your list`
     return saveAddition(lines => addLines(lines, newLines), message)
+  }
+
+  /** @param {import('../../domain/pantry/rankRecipes').PantryMatch} match */
+  function addMissing(match) {
+    // The rows are chosen from the stored list, so a repeated press adds nothing twice.
+    const createLines = lines => createRecipeLines(match.recipe, { catalog, rows: getUnlistedRows(match, lines) })
+    return saveAddition(lines => addLines(lines, createLines(lines)), 'Added to your shopping list')
   }
 
   function addWeek({ dates, meals }) {
@@ -46,5 +54,5 @@ export function useShoppingAdditions() {
     return line.id
   }
 
-  return { addRecipe, addWeek, addText }
+  return { addRecipe, addMissing, addWeek, addText }
 }

@@ -21,6 +21,7 @@ describe('addLines', () => {
     [[1, 'whole', 'onion'], [2, 'whole', 'onion'], ['3 onions']],
     [[1, 'whole', 'onion'], [2, null, 'onion'], ['3 onions']],
     [[125, 'g', 'flank-steak'], [500, 'g', 'flank-steak'], ['625 g flank steak']],
+    [[500, 'g', 'oxtail'], [750, 'g', 'oxtail'], ['1.25 kg oxtail']],
     [[null, null, 'salt'], [null, 'tsp', 'salt'], ['salt']],
     [
       [1, 'tbsp', 'olive-oil'],
