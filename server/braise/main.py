@@ -1,3 +1,4 @@
+import mimetypes
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -48,6 +49,8 @@ def create_app(settings: Settings, engine: Engine, mailer: Mailer, broker: Event
     app.state.mailer = mailer
     app.state.broker = broker
     app.state.catalog = load_catalog(settings.catalog_directory)
+    # Before Python 3.13, this type is known only on systems with a mime.types file.
+    mimetypes.add_type("image/webp", ".webp")
     app.mount("/catalog/images", StaticFiles(directory=settings.catalog_directory / "images"))
     return app
 
