@@ -1,7 +1,6 @@
 """Validators for typed or pasted text. List one after the length limits, so that they apply to its result."""
 
 import re
-import unicodedata
 
 from pydantic import BeforeValidator
 
@@ -16,7 +15,7 @@ def _normalize_text(value: object) -> str:
         raise ValueError("Enter text.")
     if UNSUPPORTED_CHARACTERS.search(value):
         raise ValueError("This contains a hidden character that we can't save. Try typing it again.")
-    return unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", value)).strip()
+    return INVISIBLE_CHARACTERS.sub("", value).strip()
 
 
 def _normalize_line(value: object) -> str:

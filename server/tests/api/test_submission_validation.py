@@ -97,7 +97,9 @@ def test_repeated_tag_is_stored_once(author_client):
     assert post_submission(author_client, courseTags=["main", "main"]).json()["recipe"]["courseTags"] == ["main"]
 
 
-@pytest.mark.parametrize("name", ["Bò Lúc Lắc 🥩", "<b>Stew</b>", "'); DROP TABLE submissions; --", "{name} 100%s"])
+@pytest.mark.parametrize(
+    "name", ["Bò Lúc Lắc 🥩", "Saute\u0301", "<b>Stew</b>", "'); DROP TABLE submissions; --", "{name} 100%s"]
+)
 def test_text_is_stored_as_typed(author_client, name):
     post_submission(author_client, name=name)
 
