@@ -6,7 +6,7 @@ AnnouncerContext.displayName = 'AnnouncerContext'
 
 /**
  * @returns {{
- *   announce: (text: string) => void,
+ *   announce: (text: string, failureText?: string) => void,
  *   cancelAnnouncements: () => void,
  *   isAnnouncing: boolean,
  *   isScreenReaderEnabled: boolean | null,

@@ -3,6 +3,8 @@ import { Platform } from 'react-native'
 
 // iOS never calls onError, and neither does an Android engine that was shut down. Only a missing onStart shows that.
 const START_TIMEOUT_MS = 5000
+// An utterance that never ends would block the microphone and every later alert. This is far slower than rate 0.5.
+const END_TIMEOUT_MS_PER_CHARACTER = 400
 
 function getVoiceOptions(rate) {
   if (Platform.OS === 'ios') {
@@ -37,12 +39,12 @@ export function createSpeech() {
      */
     speak(text, { rate, onDone, onError }) {
       let isSettled = false
-      const startTimeout = setTimeout(handleError, START_TIMEOUT_MS)
+      let timeoutId = setTimeout(handleError, START_TIMEOUT_MS)
 
       function settleUtterance(callback) {
         if (!isSettled) {
           isSettled = true
-          clearTimeout(startTimeout)
+          clearTimeout(timeoutId)
           callback()
         }
       }
@@ -54,11 +56,16 @@ export function createSpeech() {
         })
       }
 
+      function handleStart() {
+        clearTimeout(timeoutId)
+        timeoutId = setTimeout(handleError, START_TIMEOUT_MS + text.length * END_TIMEOUT_MS_PER_CHARACTER)
+      }
+
       function startUtterance() {
         if (!isSettled) {
           Speech.speak(text, {
             ...getVoiceOptions(rate),
-            onStart: () => clearTimeout(startTimeout),
+            onStart: handleStart,
             onDone: () => settleUtterance(onDone),
             onStopped: handleError,
             onError: handleError,

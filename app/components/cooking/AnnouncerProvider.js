@@ -7,7 +7,7 @@ import { useUtterance } from '../../hooks/cooking/useUtterance'
 
 /**
  * Speaks everything that is not a step, such as timer alerts and replies, one message at a time. Step reading and the
- * microphone wait while isAnnouncing. A message that cannot be spoken is shown as a toast.
+ * microphone wait while isAnnouncing. When speech fails, a message's failureText is shown as a toast.
  */
 export function AnnouncerProvider({ children }) {
   const { screenReader } = useServices().adapters
@@ -23,15 +23,15 @@ export function AnnouncerProvider({ children }) {
   }
 
   function handleError() {
-    showToast(announcement.text)
+    showToast(announcement.failureText)
     handleDone()
   }
 
   useUtterance(isAnnouncing ? { ...announcement, onDone: handleDone, onError: handleError } : null)
 
-  const enqueueText = useCallback(text => {
+  const enqueueText = useCallback((text, failureText = text) => {
     const id = ++lastIdRef.current
-    setQueue(queued => [...queued, { id, text }])
+    setQueue(queued => [...queued, { id, text, failureText }])
   }, [])
   const announce = isScreenReaderEnabled ? screenReader.announce : enqueueText
   const cancelAnnouncements = useCallback(() => setQueue([]), [])

@@ -6,6 +6,7 @@ import { Icon } from '../core/Icon'
 import { Row } from '../core/Row'
 import { RowGroup } from '../core/RowGroup'
 import { LabeledSection } from '../core/Section'
+import { SPEECH_FAILURE_TEXT } from './StepNotice'
 import { StepperRow } from './StepperRow'
 
 const SAMPLE_TEXT = 'Sear the steak for 3 minutes, until well browned.'
@@ -16,7 +17,7 @@ export function SpeechRateSetting() {
 
   function playSample() {
     cancelAnnouncements()
-    announce(SAMPLE_TEXT)
+    announce(SAMPLE_TEXT, SPEECH_FAILURE_TEXT)
   }
 
   return (

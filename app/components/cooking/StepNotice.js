@@ -5,11 +5,13 @@ import { Notice } from '../core/Notice'
 import { Text } from '../core/Text'
 import { TextButton } from '../core/TextButton'
 
+export const SPEECH_FAILURE_TEXT = 'Your phone can’t read aloud. Check its speech settings.'
+
 export function StepNotice({ hasSpeechFailed, isResumed, onControl }) {
   if (hasSpeechFailed) {
     return (
       <Notice tone='warning' icon='volume-off' action={{ label: 'Try again', onPress: () => onControl('repeat') }}>
-        Your phone can’t read aloud. Check its speech settings.
+        {SPEECH_FAILURE_TEXT}
       </Notice>
     )
   }

@@ -65,9 +65,18 @@ test('lets a started utterance run past the start timeout', async () => {
   const { nativeOptions, onError } = await startSpeaking()
 
   nativeOptions.onStart()
-  jest.advanceTimersByTime(60_000)
+  jest.advanceTimersByTime(10_000)
 
   expect(onError).not.toHaveBeenCalled()
+})
+
+test('reports an error when a started utterance never ends', async () => {
+  const { nativeOptions, onError } = await startSpeaking()
+
+  nativeOptions.onStart()
+  jest.advanceTimersByTime(60_000)
+
+  expect(onError).toHaveBeenCalledTimes(1)
 })
 
 describe('on iOS', () => {

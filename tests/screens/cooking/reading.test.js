@@ -4,6 +4,7 @@ import { pressButton } from '../../support/actions'
 import { createFakeAdapters } from '../../support/adapters'
 import { advanceTime, finishSpeech, renderCooking, setAppActive } from '../../support/cooking'
 import { buildCommunityRecipe } from '../../support/factories'
+import { renderApp } from '../../support/renderApp'
 
 const AUTO_ADVANCE = { autoAdvance: true, stepDelaySec: 5 }
 
@@ -120,6 +121,15 @@ test('with no speech engine, shows the steps with a notice and does not auto-adv
 
   expect(screen.getByText('Sear for 3 minutes.')).toBeOnTheScreen()
   expect(screen.getByRole('alert')).toHaveTextContent(/can’t read aloud/)
+})
+
+test('Settings says when the sample cannot be spoken', async () => {
+  const { adapters } = await renderApp('Settings')
+  await pressButton(/Play a sample/)
+
+  await act(async () => adapters.speech.failUtterance())
+
+  expect(screen.getByText(/can’t read aloud/)).toBeOnTheScreen()
 })
 
 describe('auto-advance', () => {
