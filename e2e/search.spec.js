@@ -27,7 +27,7 @@ test.describe('after excluding chili in airplane mode', () => {
     await openTab(page, 'Search')
     await pressButton(page, 'Exclude')
     await page.getByRole('textbox', { name: 'Ingredient or tag to hide' }).fill('chili')
-    await page.getByRole('button', { name: 'Exclude chili' }).first().click()
+    await pressButton(page, 'Exclude chili')
     await pressButton(page, /^Show \d+ recipes/)
     await expect(page.getByRole('dialog')).toBeHidden()
   })
@@ -46,7 +46,7 @@ test.describe('after excluding chili in airplane mode', () => {
 
     await openBookmarkedRecipe(page, 'Chili con Carne')
 
-    await expect(page.getByRole('alert')).toContainText('This recipe has chili powder and jalapeños.')
+    await expect(page.getByRole('alert')).toHaveText('You excluded chili. This recipe has chili powder and jalapeños.')
   })
 
   test('the exclusion still applies after a restart', async ({ page }) => {

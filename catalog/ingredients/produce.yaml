@@ -135,7 +135,6 @@
 - id: chili
   name: chili
   pluralName: chilies
-  isPluralByMeasure: true
   aliases:
     [
       chilli,

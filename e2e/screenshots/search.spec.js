@@ -54,6 +54,12 @@ test('Search with no results', async ({ page }) => {
   await captureAllSizes(page, 'search-no-results')
 })
 
+test('Search with a match hidden by several exclusions', async ({ page }) => {
+  const field = await openSearch(page, { exclusions: [...exclusions, { kind: 'tag', value: 'soy' }] })
+  await field.fill('satay')
+  await captureScreen(page, 'search-hidden-by-several')
+})
+
 test('Refine sheet', async ({ page }) => {
   const field = await openSearch(page, { exclusions })
   await field.fill('spicy dinner under 45 min')
@@ -65,7 +71,7 @@ test('Refine sheet', async ({ page }) => {
   await captureAllSizes(page, 'refine-exclude')
   await page.getByRole('textbox', { name: 'Ingredient or tag to hide' }).fill('chil')
   await captureScreen(page, 'refine-exclude-suggestions')
-  await page.getByRole('button', { name: 'Exclude chili' }).first().click()
+  await pressButton(page, 'Exclude chili')
   await pressButton(page, /^Chili.* recipes/)
   await captureScreen(page, 'refine-exclude-expanded')
 })

@@ -3,33 +3,45 @@ import { isQueryTooLong } from '../../domain/search/query/tokenizeQuery'
 import { formatCount } from '../../domain/text'
 import { useExclusions } from '../../hooks/search/useExclusions'
 import { useRelaxations } from '../../hooks/search/useRelaxations'
+import * as colors from '../../style/colors'
+import * as spacing from '../../style/spacing'
 import { EmptyState } from '../core/EmptyState'
 import { Row } from '../core/Row'
 import { RowGroup } from '../core/RowGroup'
+import { Text } from '../core/Text'
 
 const TOO_LONG_STATE = {
   icon: 'text-long',
   title: 'That’s too long to search',
-  message: 'Try a few words, such as a dish or an ingredient.',
+  message: 'Try a dish or a few ingredients.',
 }
-const NO_MATCH_STATE = {
-  icon: 'magnify',
-  title: 'No recipes found',
-  message: 'Check the spelling, or try another dish or ingredient.',
+const NO_MATCH_STATE = { icon: 'magnify', title: 'No recipes found', message: 'Try another dish or ingredient.' }
+const ALL_HIDDEN_STATE = {
+  icon: 'eye-off-outline',
+  title: 'Every match is hidden',
+  message: 'Each has several things that you excluded.',
 }
 
-function RelaxationList({ relaxations, onChangeCriteria }) {
+/** Has no illustration, so that the first changes show above the keyboard and on a small phone. */
+function RelaxationList({ title, relaxations, onSubmit }) {
   const { removeExclusion } = useExclusions()
 
   return (
     <View style={styles.relaxations}>
+      <Text variant='title' role='heading' isCentered>
+        {title}
+      </Text>
+      <Text color={colors.textSecondary} isCentered style={styles.message}>
+        One change brings recipes back.
+      </Text>
       <RowGroup>
         {relaxations.map(({ label, recipeCount, changes, removedExclusion }, index) => (
           <Row
             key={index}
+            icon={removedExclusion ? 'eye-outline' : 'magnify'}
             label={label}
-            value={formatCount(recipeCount, 'recipe')}
-            onPress={() => (removedExclusion ? removeExclusion(removedExclusion) : onChangeCriteria(changes))}
+            description={formatCount(recipeCount, 'recipe')}
+            onPress={() => (removedExclusion ? removeExclusion(removedExclusion) : onSubmit(changes))}
           />
         ))}
       </RowGroup>
@@ -41,18 +53,20 @@ function RelaxationList({ relaxations, onChangeCriteria }) {
 export function NoResults({ search }) {
   const relaxations = useRelaxations(search.criteria)
   const isAllHidden = search.result.hiddenCount > 0
-  const heading = isAllHidden ? { icon: 'eye-off-outline', title: 'Every match is hidden' } : NO_MATCH_STATE
+
+  function handleSubmit(changes) {
+    // changes treat typed phrases as filters; submitting first lets the clear button remove those later.
+    search.submitSearch()
+    search.changeCriteria(changes)
+  }
 
   if (relaxations.length > 0) {
-    return (
-      <EmptyState {...heading} message='One change brings recipes back.'>
-        <RelaxationList relaxations={relaxations} onChangeCriteria={search.changeCriteria} />
-      </EmptyState>
-    )
+    const { title } = isAllHidden ? ALL_HIDDEN_STATE : NO_MATCH_STATE
+    return <RelaxationList title={title} relaxations={relaxations} onSubmit={handleSubmit} />
   }
   if (isAllHidden) {
     const editAction = { label: 'Edit exclusions', onPress: () => search.openRefineSheet('exclusions') }
-    return <EmptyState {...heading} message='Each has more than one thing that you excluded.' action={editAction} />
+    return <EmptyState {...ALL_HIDDEN_STATE} action={editAction} />
   }
 
   const state = isQueryTooLong(search.criteria.query) ? TOO_LONG_STATE : NO_MATCH_STATE
@@ -61,5 +75,6 @@ export function NoResults({ search }) {
 }
 
 const styles = StyleSheet.create({
-  relaxations: { alignSelf: 'stretch' },
+  relaxations: { gap: spacing.xs, paddingTop: spacing.md },
+  message: { marginBottom: spacing.md },
 })

@@ -17,6 +17,7 @@ const PLACEHOLDERS = { recipe: 'Dish, cuisine or craving', ingredient: 'One or m
 /** @param {{ search: import('../../hooks/search/useSearch').Search }} props */
 export function SearchHeader({ search, onSubmit }) {
   const inputRef = useRef(null)
+  const hasPhraseFilters = search.phraseFilters.length > 0
 
   function handleClear() {
     search.clearSearch()
@@ -30,9 +31,9 @@ export function SearchHeader({ search, onSubmit }) {
           <SearchField
             ref={inputRef}
             label='Search query'
-            placeholder={PLACEHOLDERS[search.criteria.searchMode]}
+            placeholder={hasPhraseFilters ? 'Narrow it down' : PLACEHOLDERS[search.criteria.searchMode]}
             value={search.text}
-            canClear={search.text !== '' || search.phraseFilters.length > 0}
+            canClear={search.text !== '' || hasPhraseFilters}
             style={styles.field}
             onChangeText={search.changeText}
             onClear={handleClear}

@@ -10,13 +10,10 @@ import { Chip, ChipGroup } from '../core/Chip'
 import { ScrollContent } from '../core/ScrollContent'
 import { Section } from '../core/Section'
 import { TextButton } from '../core/TextButton'
-import { Tile, TileGrid } from '../core/Tile'
-import { CatalogPhoto } from '../recipe/CatalogPhoto'
+import { ExampleSearches } from './ExampleSearches'
 import { RecentSearches } from './RecentSearches'
 import { SearchToolbar } from './SearchToolbar'
 
-// Each is run as typed text, so it also shows what the field understands.
-const EXAMPLE_QUERIES = ['Under 30 min', 'Spicy dinner', 'Grilled steak', 'Gluten-free soup']
 const INGREDIENT_QUERIES = {
   'Start with a cut': [
     'Ground beef',
@@ -43,30 +40,6 @@ const INGREDIENT_QUERIES = {
     'Ginger',
     'Coconut milk',
   ],
-}
-
-function ExampleSearches({ onSubmit }) {
-  const previews = useSearchPreviews(EXAMPLE_QUERIES, 'recipe')
-
-  if (previews.length === 0) {
-    return null
-  }
-  return (
-    <Section title='Try searching for'>
-      <TileGrid>
-        {previews.map(({ query, recipeCount, coverRecipe }) => (
-          <Tile
-            key={query}
-            title={query}
-            subtitle={formatCount(recipeCount, 'recipe')}
-            onPress={() => onSubmit({ query })}
-          >
-            <CatalogPhoto item={coverRecipe} style={styles.tilePhoto} />
-          </Tile>
-        ))}
-      </TileGrid>
-    </Section>
-  )
 }
 
 /** @param {{ options: { label: string, recipeCount: number }[] }} props */
@@ -136,5 +109,4 @@ export function StartingPoints({ search, onSubmit }) {
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.sm },
   toolbar: { marginBottom: -spacing.gutter },
-  tilePhoto: { aspectRatio: 3 / 2 },
 })

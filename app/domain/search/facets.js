@@ -23,8 +23,6 @@ const LIMIT_PREDICATES = {
   maxFat: (recipe, grams) => recipe.nutritionPerServing.fatG <= grams,
 }
 
-const COUNTED_FACETS = [...Object.keys(VALUE_GETTERS), 'maxTime']
-
 export function isLimitFacet(facet) {
   return facet in LIMIT_PREDICATES
 }
@@ -58,28 +56,25 @@ export function createFilterPredicate({ facet, value }) {
   return createFacetPredicate(facet, [value])
 }
 
-/** A near miss fails exactly one facet, so another value of that facet would return it. */
-function partitionRecipes(recipes, filters) {
-  let matchingRecipes = recipes
-  const nearMissesByFacet = {}
-  for (const [facet, values] of Object.entries(filters).filter(([, { length }]) => length > 0)) {
-    const isMatch = createFacetPredicate(facet, values)
-    for (const [failedFacet, nearMisses] of Object.entries(nearMissesByFacet)) {
-      nearMissesByFacet[failedFacet] = nearMisses.filter(isMatch)
-    }
-    nearMissesByFacet[facet] = matchingRecipes.filter(recipe => !isMatch(recipe))
-    matchingRecipes = matchingRecipes.filter(isMatch)
-  }
-  return { matchingRecipes, nearMissesByFacet }
+function listConditions(filters) {
+  return Object.entries(filters)
+    .filter(([, values]) => values.length > 0)
+    .map(([facet, values]) => ({ facet, isMatch: createFacetPredicate(facet, values) }))
 }
 
-function countValues(recipes, getValues) {
+function createCounter(getValues) {
   const countByValue = {}
-  const countValue = value => {
+  const addValue = value => {
     countByValue[value] = (countByValue[value] ?? 0) + 1
   }
-  recipes.forEach(recipe => getValues(recipe).forEach(countValue))
-  return countByValue
+  return { countByValue, addRecipe: recipe => getValues(recipe).forEach(addValue) }
+}
+
+function createCountersByFacet(filters) {
+  const maxTimeOptions = listMaxTimeOptions(filters)
+  const getMaxTimes = recipe => maxTimeOptions.filter(minutes => LIMIT_PREDICATES.maxTime(recipe, minutes))
+  const valueGetters = Object.entries({ ...VALUE_GETTERS, maxTime: getMaxTimes })
+  return new Map(valueGetters.map(([facet, getValues]) => [facet, createCounter(getValues)]))
 }
 
 /**
@@ -87,7 +82,7 @@ function countValues(recipes, getValues) {
  * @param {import('./filters').Filters} filters Of any facet but 'without'.
  */
 export function countMatchingRecipes(recipes, filters) {
-  return partitionRecipes(recipes, filters).matchingRecipes.length
+  return listConditions(filters).reduce((remaining, { isMatch }) => remaining.filter(isMatch), recipes).length
 }
 
 /**
@@ -97,13 +92,21 @@ export function countMatchingRecipes(recipes, filters) {
  *   filters applied; for a diet, with the selected diets too.
  */
 export function applyFilters(recipes, filters) {
-  const { matchingRecipes, nearMissesByFacet } = partitionRecipes(recipes, filters)
-  const maxTimeOptions = listMaxTimeOptions(filters)
-  const getMaxTimes = recipe => maxTimeOptions.filter(minutes => LIMIT_PREDICATES.maxTime(recipe, minutes))
+  const conditions = listConditions(filters)
+  const countersByFacet = createCountersByFacet(filters)
+  const matchingRecipes = []
 
-  const facetCountEntries = COUNTED_FACETS.map(facet => {
-    const nearMisses = facet === 'diet' ? [] : (nearMissesByFacet[facet] ?? [])
-    return [facet, countValues(matchingRecipes.concat(nearMisses), VALUE_GETTERS[facet] ?? getMaxTimes)]
+  recipes.forEach(recipe => {
+    const failedConditions = conditions.filter(({ isMatch }) => !isMatch(recipe))
+    if (failedConditions.length === 0) {
+      matchingRecipes.push(recipe)
+      countersByFacet.forEach(counter => counter.addRecipe(recipe))
+    } else if (failedConditions.length === 1 && failedConditions[0].facet !== 'diet') {
+      // Only this facet keeps the recipe out, so choosing one of the recipe's own values for it would return it.
+      countersByFacet.get(failedConditions[0].facet)?.addRecipe(recipe)
+    }
   })
+
+  const facetCountEntries = [...countersByFacet].map(([facet, { countByValue }]) => [facet, countByValue])
   return { recipes: matchingRecipes, facetCounts: Object.fromEntries(facetCountEntries) }
 }

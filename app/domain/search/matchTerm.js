@@ -15,9 +15,9 @@ const BASE_SCORES = { recipeName: 1010, recipeAlias: 1000, tag: 20, ingredient: 
 const PENALTY_PER_NAME_WORD = 0.1
 const MIN_TAG_PREFIX_LENGTH = 3
 
-function keepBestMatch(matches, key, match) {
-  if (match.score > (matches.get(key)?.score ?? 0)) {
-    matches.set(key, match)
+function keepBestMatch(matches, recipe, match) {
+  if (match.score > (matches.get(recipe)?.score ?? 0)) {
+    matches.set(recipe, match)
   }
 }
 

@@ -14,7 +14,6 @@ import { searchRecipes } from './searchRecipes'
  * @property {import('../exclusions/applyExclusions').Exclusion} [removedExclusion]
  */
 
-const MAX_RELAXATION_COUNT = 4
 // Each candidate costs a search, so a long query gets candidates for its first terms only.
 const MAX_TERM_COUNT = 4
 
@@ -63,7 +62,6 @@ function selectEffectiveChanges(searchIndex, criteria, candidates) {
       return { ...candidate, recipeCount: recipes.length }
     })
     .filter(({ recipeCount }) => recipeCount > 0)
-    .slice(0, MAX_RELAXATION_COUNT)
 }
 
 /**
