@@ -7,6 +7,7 @@ import { useCookingSession } from '../../app/hooks/cooking/useCookingSession'
 import { settingsCollection } from '../../app/store/collections/settings'
 import { preloadDeviceData } from '../../app/store/preloadDeviceData'
 import { advanceTime, setAppActive } from '../support/cooking'
+import { buildTimer } from '../support/cookingFactories'
 import { buildRecipe } from '../support/factories'
 import { createTestServices } from '../support/services'
 
@@ -38,7 +39,9 @@ const EVENT_HANDLERS = {
 }
 
 async function renderSession() {
-  const services = createTestServices({ stored: { settings } })
+  // This timer expires during most runs, so its alert competes with the reading.
+  const timers = [buildTimer({ id: 'other-dish', deadlineMs: Date.now() + 2000 })]
+  const services = createTestServices({ stored: { settings, timers } })
   await preloadDeviceData(services)
   useIsFocused.mockReturnValue(true)
   const hook = await renderHookAsync(() => useCookingSession(recipe, { servings: 4, isAutoAdvanceSuspended: false }), {
