@@ -1,4 +1,5 @@
 import pytest
+from sqlmodel import func, select
 
 from tests.support.concurrency import send_in_parallel
 from tests.support.requests import approve_submission, post_submission, put_submission, reject_submission
@@ -69,7 +70,9 @@ def test_decision_on_deleted_submission_returns_404(author_client, moderator_cli
     assert get_error(send_decision(moderator_client, pending_id)) == (404, "not_found")
 
 
-def test_one_of_parallel_decisions_succeeds(moderator_client, pending_id):
+def test_one_of_parallel_decisions_succeeds(app, moderator_client, pending_id, monkeypatch):
+    # Keeps the first transaction open while the others read the submission.
+    monkeypatch.setattr(app.state.broker, "publish_event", lambda db, _event: db.exec(select(func.pg_sleep(0.2))))
     requests = [
         lambda: approve_submission(moderator_client, pending_id),
         lambda: reject_submission(moderator_client, pending_id),
