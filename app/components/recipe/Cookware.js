@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native'
+import { convertCookwareSizes } from '../../domain/quantity/convertSizes'
 import { capitalize } from '../../domain/text'
+import { useSettings } from '../../hooks/useSettings'
 import * as colors from '../../style/colors'
 import * as radii from '../../style/radii'
 import * as spacing from '../../style/spacing'
@@ -7,6 +9,8 @@ import { Text } from '../core/Text'
 import { CatalogPhoto } from './CatalogPhoto'
 
 export function Cookware({ cookware, appliance }) {
+  const { settings } = useSettings()
+
   return (
     <View style={styles.row}>
       {appliance && <CatalogPhoto item={appliance} style={styles.photo} />}
@@ -14,7 +18,7 @@ export function Cookware({ cookware, appliance }) {
         <Text variant='label' color={colors.textSecondary}>
           Cookware
         </Text>
-        <Text>{capitalize(cookware.join(', '))}</Text>
+        <Text>{capitalize(convertCookwareSizes(cookware.join(', '), settings.units))}</Text>
       </View>
     </View>
   )

@@ -1,4 +1,4 @@
-import { convertTemperatures } from '../quantity/convertTemperatures'
+import { convertMeasurements } from '../quantity/convertMeasurements'
 import { formatIngredientRow } from '../quantity/formatIngredientRow'
 import { formatList } from '../text'
 import { findDurations } from './durations'
@@ -40,7 +40,7 @@ export function buildCookingGuide(recipe, { catalog, unitSystem, servings }) {
   const usesByStep = findStepIngredients(recipe, catalog.ingredientsById)
 
   const steps = recipe.steps.map((text, stepIndex) => {
-    const sentences = splitSentences(convertTemperatures(text, unitSystem))
+    const sentences = splitSentences(convertMeasurements(text, unitSystem))
     const numberedSentences = [`Step ${stepIndex + 1}. ${sentences[0]}`, ...sentences.slice(1)]
     return {
       sentences,

@@ -1,4 +1,4 @@
-import { convertTemperatures } from '../quantity/convertTemperatures'
+import { convertMeasurements } from '../quantity/convertMeasurements'
 import { findDurations } from './durations'
 import { bindNumbersToUnits } from './numbers'
 import { buildTimerPresets } from './timers'
@@ -10,7 +10,7 @@ import { buildTimerPresets } from './timers'
  */
 export function buildStepSegments(recipe, unitSystem) {
   return recipe.steps.map((step, stepIndex) => {
-    const text = convertTemperatures(step, unitSystem)
+    const text = convertMeasurements(step, unitSystem)
     const durations = findDurations(text)
     const presets = buildTimerPresets(recipe, stepIndex, durations)
     const sliceText = (startIndex, endIndex) => bindNumbersToUnits(text.slice(startIndex, endIndex))

@@ -1,3 +1,4 @@
+import { convertMeasurements } from './convertMeasurements'
 import { formatAmount, WHOLE_UNIT_ID } from './formatAmount'
 
 function getIngredientName(ingredient, amount) {
@@ -26,6 +27,6 @@ export function formatIngredientRow(row, { catalog, ...amountOptions }) {
   return {
     amount: amount?.text ?? '',
     name: ingredient && hasCatalogName(row, ingredient) ? getIngredientName(ingredient, amount) : row.name,
-    note: row.note,
+    note: row.note && convertMeasurements(row.note, amountOptions.unitSystem),
   }
 }
