@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '../components/core/Icon'
 import { Text } from '../components/core/Text'
@@ -52,22 +53,29 @@ export function FloatingTabBar({ state, navigation, insets }) {
   }
 
   return (
-    <View style={[styles.frame, { bottom: insets.bottom + spacing.sm }]}>
-      <View role='tablist' style={styles.tabs}>
-        {state.routes.map((route, index) => (
-          <TabButton
-            key={route.key}
-            name={route.name}
-            isSelected={index === state.index}
-            onPress={() => handlePress(route)}
-          />
-        ))}
+    <>
+      <LinearGradient
+        colors={colors.fadeGradient}
+        style={[styles.fade, { height: insets.bottom + sizes.tabBarClearance }]}
+      />
+      <View style={[styles.frame, { bottom: insets.bottom + spacing.sm }]}>
+        <View role='tablist' style={styles.tabs}>
+          {state.routes.map((route, index) => (
+            <TabButton
+              key={route.key}
+              name={route.name}
+              isSelected={index === state.index}
+              onPress={() => handlePress(route)}
+            />
+          ))}
+        </View>
       </View>
-    </View>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   frame: {
     position: 'absolute',
     left: spacing.gutter,

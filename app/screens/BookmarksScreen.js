@@ -15,7 +15,7 @@ function EmptyBookmarks({ onBrowse }) {
       <EmptyState
         photos={[artwork.satay, artwork.pho, artwork.empanadas]}
         title='No bookmarks yet'
-        message='Tap the bookmark on any recipe to keep it here.'
+        message='Tap the bookmark on a recipe you love, and it will be waiting for you here.'
         action={{ label: 'Browse recipes', onPress: onBrowse }}
       />
     </ScrollContent>

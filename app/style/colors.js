@@ -29,3 +29,4 @@ export const darkAccent = '#eb9474'
 export const backdrop = 'rgba(28, 25, 23, 0.55)'
 export const shadow = 'rgba(41, 37, 33, 0.18)'
 export const scrimGradient = ['rgba(250, 250, 247, 0.8)', 'rgba(250, 250, 247, 0)']
+export const fadeGradient = ['rgba(250, 250, 247, 0)', background, background]

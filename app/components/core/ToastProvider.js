@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react'
 import { StyleSheet } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 import { Snackbar } from 'react-native-paper'
 import { ToastContext } from '../../context/ToastContext'
 import * as colors from '../../style/colors'
@@ -12,6 +13,23 @@ import { Text } from './Text'
 
 const MESSAGE_DURATION_MS = 3500
 const ACTION_DURATION_MS = 6000
+
+function Toast({ isVisible, message, action, onDismiss }) {
+  const keyboardHeight = useKeyboardState(keyboard => (keyboard.isVisible ? keyboard.height : 0))
+
+  return (
+    <Snackbar
+      visible={isVisible}
+      duration={action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+      action={action && { ...action, labelStyle: styles.actionLabel }}
+      wrapperStyle={keyboardHeight > 0 ? { bottom: keyboardHeight, paddingBottom: 0 } : styles.aboveTabBar}
+      style={styles.toast}
+      onDismiss={onDismiss}
+    >
+      <Text color={colors.darkTextPrimary}>{message}</Text>
+    </Snackbar>
+  )
+}
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState({ id: 0, isVisible: false })
@@ -28,23 +46,13 @@ export function ToastProvider({ children }) {
   return (
     <ToastContext value={showToast}>
       {children}
-      <Snackbar
-        key={toast.id}
-        visible={toast.isVisible}
-        duration={toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
-        action={toast.action && { ...toast.action, labelStyle: styles.actionLabel }}
-        wrapperStyle={styles.wrapper}
-        style={styles.toast}
-        onDismiss={handleDismiss}
-      >
-        <Text color={colors.darkTextPrimary}>{toast.message}</Text>
-      </Snackbar>
+      <Toast key={toast.id} {...toast} onDismiss={handleDismiss} />
     </ToastContext>
   )
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: sizes.tabBarClearance - spacing.md },
+  aboveTabBar: { bottom: sizes.tabBarClearance - spacing.md },
   toast: { marginHorizontal: spacing.gutter, borderRadius: radii.container },
   actionLabel: { ...typography.body, fontFamily: fonts.bold },
 })
