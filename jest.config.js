@@ -25,7 +25,11 @@ module.exports = {
       roots: ['<rootDir>/tests'],
       testMatch: ['<rootDir>/tests/{adapters,components,hooks,screens}/**/*.test.js'],
       resolver: 'react-native-worklets/jest/resolver',
-      moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+      // Metro compiles these from source, which their worklets depend on.
+      moduleNameMapper: {
+        '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+        '^react-native-gesture-handler/(ReanimatedSwipeable)$': 'react-native-gesture-handler/src/components/$1',
+      },
       transformIgnorePatterns: [
         `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
         '/node_modules/@react-native/babel-preset/',

@@ -26,6 +26,18 @@ test.describe('a fresh install in airplane mode', () => {
 
     await expect(page.getByText('No bookmarks yet')).toBeVisible()
   })
+
+  test('shows the empty state of the Shopping List', async ({ page }) => {
+    await openTab(page, 'Shopping')
+
+    await expect(page.getByText('Your list is empty — add ingredients from any recipe.')).toBeVisible()
+  })
+
+  test('shows the empty state of the Menu Planner', async ({ page }) => {
+    await openTab(page, 'Planner')
+
+    await expect(page.getByText('Nothing planned yet')).toBeVisible()
+  })
 })
 
 test('the stepper scales 500 g of beef for 4 to 750 g for 6, at the same kcal per serving', async ({ page }) => {

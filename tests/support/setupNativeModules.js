@@ -11,3 +11,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }))
+
+// The real sheet renders in tests. Its backdrop and scroll view need native views, so the library's mocks replace them.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { BottomSheetBackdrop, BottomSheetScrollView } = require('@gorhom/bottom-sheet/mock')
+  return { ...jest.requireActual('@gorhom/bottom-sheet'), BottomSheetBackdrop, BottomSheetScrollView }
+})
