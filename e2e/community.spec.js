@@ -92,7 +92,7 @@ test('takes down a reported recipe and tells its author why', async ({ page }) =
   await pressButton(page, /^Report this recipe/)
   await page.getByRole('radio', { name: 'Unsafe advice' }).click()
   await pressButton(page, 'Send report')
-  await pressButton(page, 'Done')
+  await pressButton(page, 'Back to the recipe')
   await restartOnMore(page)
   await pressButton(page, 'Moderation')
   await page.getByRole('radio', { name: 'Reported' }).click()

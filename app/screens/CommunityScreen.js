@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native'
-import { CommunityCard } from '../components/community/CommunityCard'
+import { CommunityCard, CommunitySkeleton } from '../components/community/CommunityCard'
 import { ContributeButton } from '../components/community/ContributeButton'
 import { ServerList } from '../components/community/ServerList'
 import { Header } from '../components/core/Header'
@@ -31,6 +31,7 @@ export function CommunityScreen({ navigation }) {
       <ServerList
         query={query}
         items={recipes}
+        skeleton={<CommunitySkeleton />}
         offlineMessage='You’re offline. These are from your last visit.'
         emptyState={{ ...(query.data?.length > 0 ? ALL_HIDDEN : NO_RECIPES), action }}
         renderItem={({ item }) => <CommunityCard recipe={item} />}

@@ -1,5 +1,5 @@
 import { useEffect } from 'react'
-import { FormProvider } from 'react-hook-form'
+import { FormProvider, useWatch } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import { SignInGate } from '../components/account/SignInGate'
 import { RecipeFields } from '../components/contribute/RecipeFields'
@@ -38,6 +38,7 @@ function ContributeForm({ navigation, params = {} }) {
   const draft = useInitialDraft(params)
   const { scrollViewRef, contentRef, registerAnchor, scrollToAnchor } = useFieldAnchors()
   const { form, saveStatus, flushSave, isSubmitting, isQueued, submitForm } = useContributeForm(draft, scrollToAnchor)
+  const isPickingPhoto = useWatch({ control: form.control, name: 'isPickingPhoto' })
 
   useEffect(() => {
     if (isQueued) {
@@ -60,12 +61,17 @@ function ContributeForm({ navigation, params = {} }) {
             icon='shield-check-outline'
             action={{ label: 'Guidelines', onPress: () => navigation.navigate('About') }}
           >
-            A moderator reads every recipe first.
+            Every recipe is reviewed.
           </Notice>
         </View>
       </FormScrollView>
       <Footer>
-        <Button label='Submit recipe' isLoading={isSubmitting || isQueued} onPress={submitForm} />
+        <Button
+          label='Submit recipe'
+          disabled={isPickingPhoto}
+          isLoading={isSubmitting || isQueued}
+          onPress={submitForm}
+        />
       </Footer>
       {saveStatus === 'failed' && !isQueued && <UnsavedDraftGuard />}
     </Screen>

@@ -46,6 +46,8 @@ function ModerationQueues() {
         query={queries[queueName]}
         offlineMessage='You’re offline. Connect to review recipes.'
         emptyState={emptyState}
+        // The visible cards stay in place when another moderator reviews an earlier one.
+        maintainVisibleContentPosition={{ disabled: false }}
         renderItem={({ item }) => <ReviewCard review={buildReview(item)} today={today} />}
       />
     </Screen>

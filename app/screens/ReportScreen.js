@@ -23,7 +23,7 @@ function ReportForm({ recipe, onDone }) {
           icon='shield-check-outline'
           title='Thanks for telling us'
           message='A moderator will look at this recipe.'
-          action={{ label: 'Done', onPress: onDone }}
+          action={{ label: 'Back to the recipe', onPress: onDone }}
         />
       </ScrollContent>
     )

@@ -13,7 +13,7 @@ export function createQueryClient({ network, appState }) {
     defaultOptions: {
       queries: { gcTime: Infinity, retry: shouldRetry },
       // Offline, a mutation fails with a message instead of pausing; only the outbox defers work.
-      mutations: { gcTime: 0, networkMode: 'always' },
+      mutations: { gcTime: Infinity, networkMode: 'always' },
     },
   })
 }

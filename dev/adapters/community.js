@@ -21,17 +21,22 @@ const temporaryFiles = {
   removeFile: uri => URL.revokeObjectURL(uri),
 }
 
+/** A browser never denies its file input, so `sessionStorage.deniedPhotoSource = 'camera'` previews that state. */
+async function pickPhoto(source) {
+  return source === sessionStorage.deniedPhotoSource ? { problem: 'denied' } : photoPicker.pickPhoto(source)
+}
+
 const uploads = { createJpegPart: async uri => new File([await fetchBlob(uri)], 'photo.jpg', { type: 'image/jpeg' }) }
 
 /** The picker and the encoder are the phone's own: in a browser, their libraries use a file input and a canvas. */
 export function createCommunityStandIns() {
   return {
     imageCache,
-    photoPicker,
     sockets,
     temporaryFiles,
     tokenStore,
     uploads,
+    photoPicker: { ...photoPicker, pickPhoto },
     photoEncoder: createPhotoEncoder(temporaryFiles),
     photoFiles: createFileDirectoryStandIn('photos'),
   }

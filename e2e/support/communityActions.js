@@ -51,11 +51,11 @@ export async function signIn(page, email) {
   await getField(page, '6-digit code').fill(await fetchSignInCode(email))
 }
 
-export async function choosePhoto(page, path = 'assets/catalog/images/pot-roast.webp') {
+export async function choosePhoto(page) {
   await pressButton(page, /^(Add a|Change) photo$/)
   const fileChooser = page.waitForEvent('filechooser')
-  await pressButton(page, 'Choose from gallery')
-  await (await fileChooser).setFiles(path)
+  await pressButton(page.getByRole('dialog'), 'Choose from gallery')
+  await (await fileChooser).setFiles('assets/catalog/images/pot-roast.webp')
   await expect(page.getByRole('button', { name: 'Change photo' })).toBeEnabled()
 }
 

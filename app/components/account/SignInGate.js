@@ -34,7 +34,7 @@ function EmailStep({ title, reason, initialEmail, onSubmit }) {
         onSubmit={onSubmit}
       />
       <Text variant='caption' color={colors.textSecondary} isCentered>
-        No password needed. Other cooks never see your email address.
+        No password needed. Your email stays private.
       </Text>
     </SignInPage>
   )

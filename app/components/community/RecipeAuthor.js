@@ -7,27 +7,18 @@ import { IconButton } from '../core/IconButton'
 import { Row } from '../core/Row'
 import { RowGroup } from '../core/RowGroup'
 import { Sheet } from '../core/Sheet'
+import { useCloseAndRun } from '../core/useCloseAndRun'
 import { Byline } from './Byline'
 
 function SafetySheet({ recipe, onClose }) {
   const navigation = useNavigation()
   const { blockedAuthors, blockAuthor, unblockAuthor } = useBlockedAuthors()
+  const closeAndRun = useCloseAndRun(onClose)
   const isBlocked = blockedAuthors.some(author => author.authorId === recipe.authorId)
 
-  function handleReport() {
-    onClose()
-    navigation.navigate('Report', { recipe })
-  }
-
-  function handleBlock() {
-    onClose()
+  function blockAndLeave() {
     blockAuthor(recipe)
     navigation.goBack()
-  }
-
-  function handleUnblock() {
-    onClose()
-    unblockAuthor(recipe)
   }
 
   return (
@@ -37,17 +28,21 @@ function SafetySheet({ recipe, onClose }) {
           icon='flag-outline'
           label='Report this recipe'
           description='A moderator will take a look'
-          onPress={handleReport}
+          onPress={() => closeAndRun(() => navigation.navigate('Report', { recipe }))}
         />
         {isBlocked ? (
-          <Row icon='account-check-outline' label={`Unblock ${recipe.authorName}`} onPress={handleUnblock} />
+          <Row
+            icon='account-check-outline'
+            label={`Unblock ${recipe.authorName}`}
+            onPress={() => closeAndRun(() => unblockAuthor(recipe))}
+          />
         ) : (
           <Row
             icon='account-cancel-outline'
             label={`Block ${recipe.authorName}`}
             description='Hides their recipes from Community on this phone'
             isDestructive
-            onPress={handleBlock}
+            onPress={() => closeAndRun(blockAndLeave)}
           />
         )}
       </RowGroup>

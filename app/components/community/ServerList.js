@@ -31,11 +31,11 @@ function useRefreshControl(query) {
   )
 }
 
-function UnloadedState({ query }) {
+function UnloadedState({ query, skeleton = <Skeleton /> }) {
   const isOnline = useIsOnline()
 
   if (isOnline && !query.isError) {
-    return <Skeleton />
+    return skeleton
   }
   return (
     <ScrollContent>
@@ -78,7 +78,8 @@ function StaleBanner({ query, offlineMessage }) {
 }
 
 /**
- * A list of server data with its loading, error, offline and empty states, pull to refresh and paging.
+ * A list of server data with its loading, error, offline and empty states, pull to refresh and paging. Also takes the
+ * props of List.
  *
  * @param {object} props
  * @param {object} props.query The result of useQuery or useInfiniteQuery.
@@ -86,7 +87,7 @@ function StaleBanner({ query, offlineMessage }) {
  * @param {object} props.emptyState Props of EmptyState.
  * @param {string} props.offlineMessage Shown above a saved list.
  */
-export function ServerList({ query, items = query.data ?? [], emptyState, offlineMessage, renderItem }) {
+export function ServerList({ query, items = query.data ?? [], emptyState, skeleton, offlineMessage, ...listProps }) {
   const refreshControl = useRefreshControl(query)
 
   function handleEndReached() {
@@ -95,8 +96,8 @@ export function ServerList({ query, items = query.data ?? [], emptyState, offlin
     }
   }
 
-  if (items.length === 0 && query.data === undefined) {
-    return <UnloadedState query={query} />
+  if (items.length === 0 && (query.data === undefined || query.isFetchingNextPage)) {
+    return <UnloadedState query={query} skeleton={skeleton} />
   }
   return (
     <>
@@ -108,12 +109,12 @@ export function ServerList({ query, items = query.data ?? [], emptyState, offlin
       ) : (
         <List
           data={items}
-          renderItem={renderItem}
           refreshControl={refreshControl}
           ListFooterComponent={
             query.isFetchingNextPage ? <ActivityIndicator color={colors.accentStrong} style={styles.spinner} /> : null
           }
           onEndReached={handleEndReached}
+          {...listProps}
         />
       )}
     </>

@@ -1,8 +1,9 @@
 import { memo, useRef, useState } from 'react'
-import { useController, useFormState } from 'react-hook-form'
+import { useController, useFormContext, useFormState } from 'react-hook-form'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { getGenericName } from '../../domain/getGenericName'
 import { capitalize } from '../../domain/text'
+import { useValuesChange } from '../../hooks/contribute/useValuesChange'
 import { useIngredientSuggestions } from '../../hooks/search/useIngredientSuggestions'
 import * as colors from '../../style/colors'
 import * as spacing from '../../style/spacing'
@@ -16,9 +17,17 @@ const MAX_SUGGESTION_COUNT = 3
 // At the default text size. Where they do not fit side by side, the name takes a line of its own.
 const MIN_WIDTHS = { name: 124, quantity: 62, unit: 84 }
 
-function NameSuggestions({ text, onSelect }) {
-  const suggestions = useIngredientSuggestions(text).slice(0, MAX_SUGGESTION_COUNT)
+/** Stays open when the keyboard closes, so a screen reader can reach it, until another field is edited. */
+function NameSuggestions({ field, onSelect, onDismiss }) {
+  const suggestions = useIngredientSuggestions(field.value).slice(0, MAX_SUGGESTION_COUNT)
   const handleSelect = ingredient => onSelect(capitalize(getGenericName(ingredient)))
+
+  useValuesChange(useFormContext(), (_, fieldPath) => {
+    if (fieldPath !== field.name) {
+      onDismiss()
+    }
+  })
+
   return <IngredientSuggestionList suggestions={suggestions} onSelect={handleSelect} />
 }
 
@@ -29,13 +38,18 @@ export const IngredientFields = memo(function IngredientFields({ index, onRemove
   const quantityField = useController({ name: `${path}.quantity` }).field
   const errors = useFormState({ name: path }).errors.ingredients?.[index] ?? {}
   const quantityRef = useRef(null)
-  const [isNameFocused, setIsNameFocused] = useState(false)
+  const [isSuggesting, setIsSuggesting] = useState(false)
   const { fontScale } = useWindowDimensions()
   const getSizing = key => ({ flexGrow: 1, flexShrink: 1, width: MIN_WIDTHS[key] * fontScale })
 
+  function handleNameChange(name) {
+    nameField.onChange(name)
+    setIsSuggesting(true)
+  }
+
   function handleSuggestion(name) {
     nameField.onChange(name)
-    setIsNameFocused(false)
+    setIsSuggesting(false)
     quantityRef.current.focus()
   }
 
@@ -51,9 +65,7 @@ export const IngredientFields = memo(function IngredientFields({ index, onRemove
           value={nameField.value}
           isInvalid={Boolean(errors.name)}
           style={[getSizing('name'), styles.name]}
-          onChangeText={nameField.onChange}
-          onFocus={() => setIsNameFocused(true)}
-          onBlur={() => setIsNameFocused(false)}
+          onChangeText={handleNameChange}
           onSubmitEditing={() => quantityRef.current.focus()}
         />
         <View style={styles.amount}>
@@ -69,6 +81,7 @@ export const IngredientFields = memo(function IngredientFields({ index, onRemove
             isInvalid={Boolean(errors.quantity)}
             style={getSizing('quantity')}
             onChangeText={quantityField.onChange}
+            onFocus={() => setIsSuggesting(false)}
           />
           <UnitField name={`${path}.unit`} label={`${label} unit`} style={getSizing('unit')} />
           <IconButton
@@ -83,7 +96,9 @@ export const IngredientFields = memo(function IngredientFields({ index, onRemove
       {Object.entries(errors).map(([key, error]) => (
         <FieldError key={key} message={error?.message} />
       ))}
-      {isNameFocused && <NameSuggestions text={nameField.value} onSelect={handleSuggestion} />}
+      {isSuggesting && (
+        <NameSuggestions field={nameField} onSelect={handleSuggestion} onDismiss={() => setIsSuggesting(false)} />
+      )}
     </View>
   )
 })

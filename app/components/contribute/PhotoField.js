@@ -44,11 +44,6 @@ export function PhotoField({ flushSave }) {
   const { photo, error, isBusy, problem, source, pickPhoto } = usePhotoField(flushSave)
   const [isSheetOpen, setIsSheetOpen] = useState(false)
 
-  function handleSelect(selectedSource) {
-    setIsSheetOpen(false)
-    pickPhoto(selectedSource)
-  }
-
   return (
     <FieldAnchor path='photo' style={styles.field}>
       <Touchable
@@ -60,7 +55,7 @@ export function PhotoField({ flushSave }) {
       </Touchable>
       <FieldError message={error} />
       {problem && <PhotoProblem problem={problem} source={source} onSelect={pickPhoto} />}
-      {isSheetOpen && <PhotoSourceSheet onSelect={handleSelect} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && <PhotoSourceSheet onSelect={pickPhoto} onClose={() => setIsSheetOpen(false)} />}
     </FieldAnchor>
   )
 }

@@ -3,6 +3,7 @@ import { Notice } from '../core/Notice'
 import { Row } from '../core/Row'
 import { RowGroup } from '../core/RowGroup'
 import { Sheet } from '../core/Sheet'
+import { useCloseAndRun } from '../core/useCloseAndRun'
 
 const SOURCES = {
   camera: { icon: 'camera-outline', label: 'Take a photo', otherSource: 'gallery' },
@@ -15,11 +16,14 @@ function SourceRow({ source, onSelect }) {
 }
 
 export function PhotoSourceSheet({ onSelect, onClose }) {
+  const closeAndRun = useCloseAndRun(onClose)
+  const handleSelect = source => closeAndRun(() => onSelect(source))
+
   return (
     <Sheet title='Photo of your dish' onClose={onClose}>
       <RowGroup>
-        <SourceRow source='camera' onSelect={onSelect} />
-        <SourceRow source='gallery' onSelect={onSelect} />
+        <SourceRow source='camera' onSelect={handleSelect} />
+        <SourceRow source='gallery' onSelect={handleSelect} />
       </RowGroup>
     </Sheet>
   )

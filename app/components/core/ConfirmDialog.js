@@ -1,6 +1,6 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller'
 import { Modal, Portal } from 'react-native-paper'
 import * as colors from '../../style/colors'
 import * as radii from '../../style/radii'
@@ -10,7 +10,17 @@ import { Notice } from './Notice'
 import { Text } from './Text'
 import { TextField } from './TextField'
 
-function DialogContent({ title, message, confirmLabel, requiredWord, error, isLoading, onConfirm, onCancel }) {
+function DialogContent({
+  title,
+  message,
+  confirmLabel,
+  variant = 'danger',
+  requiredWord,
+  error,
+  isLoading,
+  onConfirm,
+  onCancel,
+}) {
   const [typedText, setTypedText] = useState('')
   const isConfirmable = !requiredWord || typedText.trim() === requiredWord
   const instruction = `Type ${requiredWord} to confirm`
@@ -39,7 +49,7 @@ function DialogContent({ title, message, confirmLabel, requiredWord, error, isLo
       )}
       {Boolean(error) && <Notice tone='error'>{error}</Notice>}
       <Button
-        variant='danger'
+        variant={variant}
         label={confirmLabel}
         disabled={!isConfirmable}
         isLoading={isLoading}
@@ -54,10 +64,20 @@ function DialogContent({ title, message, confirmLabel, requiredWord, error, isLo
  * Asks before an action that cannot be undone. It is open while it is mounted.
  *
  * @param {object} props
+ * @param {'danger' | 'primary'} [props.variant] Of the confirming button.
  * @param {string} [props.requiredWord] Must be typed before the action is enabled.
  * @param {string} [props.error] Why the last confirmation failed.
  */
 export function ConfirmDialog(props) {
+  const scrollViewRef = useRef(null)
+
+  function handleLayout() {
+    // On a small phone, the keyboard leaves room only for the field and the buttons.
+    if (KeyboardController.isVisible()) {
+      scrollViewRef.current.scrollToEnd({ animated: false })
+    }
+  }
+
   return (
     <Portal>
       <KeyboardAvoidingView behavior='padding' style={styles.fill}>
@@ -68,7 +88,12 @@ export function ConfirmDialog(props) {
             contentContainerStyle={styles.dialog}
             onDismiss={props.onCancel}
           >
-            <ScrollView keyboardShouldPersistTaps='handled' alwaysBounceVertical={false}>
+            <ScrollView
+              ref={scrollViewRef}
+              keyboardShouldPersistTaps='handled'
+              alwaysBounceVertical={false}
+              onLayout={handleLayout}
+            >
               <DialogContent {...props} />
             </ScrollView>
           </Modal>

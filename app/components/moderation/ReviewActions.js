@@ -7,6 +7,7 @@ import * as colors from '../../style/colors'
 import * as spacing from '../../style/spacing'
 import { TextForm } from '../community/TextForm'
 import { Button } from '../core/Button'
+import { ConfirmDialog } from '../core/ConfirmDialog'
 import { Sheet } from '../core/Sheet'
 import { Text } from '../core/Text'
 
@@ -32,39 +33,55 @@ function RejectionSheet({ recipe, label, onSubmit, onClose }) {
   )
 }
 
-/** The two decisions on a review. Its props are the parameters of useReviewDecisions. */
-export function ReviewActions({ review, style, onClosed }) {
+/** The two decisions on a review. review and onClosed are the parameters of useReviewDecisions. */
+export function ReviewActions({ review, isOnCard, onClosed }) {
   const { approval, rejection } = useReviewDecisions(review, onClosed)
-  const [isRejecting, setIsRejecting] = useState(false)
+  const [openPrompt, setOpenPrompt] = useState(null)
+  const closePrompt = () => setOpenPrompt(null)
   const labels = review.report ? REPORT_LABELS : SUBMISSION_LABELS
   const isDecided = approval.isSuccess || rejection.isSuccess
   const { recipe } = review.submission
+  const buttonStyle = [styles.button, isOnCard && styles.buttonOnCard]
+  // A live update can move another recipe's card under the finger.
+  const needsConfirmation = isOnCard && !review.report
+
+  function sendApproval() {
+    closePrompt()
+    approval.mutate()
+  }
 
   return (
-    <View style={[styles.row, style]}>
+    <View style={[styles.row, isOnCard && styles.rowOnCard]}>
       <Button
         variant='secondary'
         label={labels.reject}
         aria-label={`${labels.reject} ${recipe.name}`}
         disabled={isDecided || approval.isPending}
-        style={[styles.button, styles.rejectButton]}
-        onPress={() => setIsRejecting(true)}
+        style={buttonStyle}
+        onPress={() => setOpenPrompt('rejection')}
       />
       <Button
+        variant={isOnCard ? 'secondary' : 'primary'}
+        icon='check'
         label={labels.approve}
         aria-label={`${labels.approve} ${recipe.name}`}
         disabled={isDecided}
         isLoading={approval.isPending}
-        style={styles.button}
-        onPress={() => approval.mutate()}
+        style={buttonStyle}
+        onPress={needsConfirmation ? () => setOpenPrompt('approval') : sendApproval}
       />
-      {isRejecting && (
-        <RejectionSheet
-          recipe={recipe}
-          label={labels.reject}
-          onSubmit={rejection.mutateAsync}
-          onClose={() => setIsRejecting(false)}
+      {openPrompt === 'approval' && (
+        <ConfirmDialog
+          title='Publish this recipe?'
+          message={`“${recipe.name}” by ${recipe.authorName} will appear in Community.`}
+          confirmLabel='Publish'
+          variant='primary'
+          onConfirm={sendApproval}
+          onCancel={closePrompt}
         />
+      )}
+      {openPrompt === 'rejection' && (
+        <RejectionSheet recipe={recipe} label={labels.reject} onSubmit={rejection.mutateAsync} onClose={closePrompt} />
       )}
     </View>
   )
@@ -72,6 +89,7 @@ export function ReviewActions({ review, style, onClosed }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
+  rowOnCard: { margin: spacing.md, marginTop: 0 },
   button: { flex: 1, paddingHorizontal: spacing.sm },
-  rejectButton: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surfaceElevated },
+  buttonOnCard: { backgroundColor: colors.surfaceElevated },
 })

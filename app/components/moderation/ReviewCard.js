@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
-import { StyleSheet } from 'react-native'
 import { formatDay, formatLastChange } from '../../domain/community/submissionRows'
 import * as colors from '../../style/colors'
-import * as spacing from '../../style/spacing'
 import { Card } from '../core/Card'
 import { Text } from '../core/Text'
 import { CardFooter } from '../submissions/CardFooter'
@@ -36,11 +34,7 @@ export function ReviewCard({ review, today }) {
           <Text>{report.reason}</Text>
         </CardFooter>
       )}
-      <ReviewActions key={reviewKey} review={review} style={styles.actions} />
+      <ReviewActions key={reviewKey} review={review} isOnCard />
     </Card>
   )
 }
-
-const styles = StyleSheet.create({
-  actions: { margin: spacing.md, marginTop: 0 },
-})

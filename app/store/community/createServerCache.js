@@ -20,6 +20,8 @@ export function createServerCache({ apiClient, queryClient, storage }) {
 
   function removeQueries(queryKey) {
     queryClient.removeQueries({ queryKey })
+    // Finished mutations hold what was typed, such as an email address.
+    queryClient.getMutationCache().clear()
     // This also drops a throttled write that still holds the removed data.
     return persister.removeClient()
   }
