@@ -12,7 +12,7 @@ const QUEUES = {
   pending: {
     label: 'Pending',
     buildReview: submission => ({ submission }),
-    emptyState: { icon: 'check-all', title: 'All caught up', message: 'New recipes appear here as cooks send them.' },
+    emptyState: { icon: 'check-all', title: 'All caught up', message: 'New recipes appear here as they arrive.' },
   },
   reported: {
     label: 'Reported',

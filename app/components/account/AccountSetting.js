@@ -65,7 +65,7 @@ function SignedOutRows() {
       <Row
         icon='account-circle-outline'
         label='Sign in'
-        description='Only needed to share your own recipes'
+        description='Only needed to share or report recipes'
         onPress={() => navigation.navigate('SignIn')}
       />
     </RowGroup>
