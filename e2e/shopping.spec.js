@@ -110,3 +110,12 @@ test('a typed item scrolls into view at the end of a 500-line list', async ({ pa
 
   await expect(getCheckbox(page, 'Charcoal')).toBeInViewport()
 })
+
+test('changing the grouping returns to the top of the list', async ({ page }) => {
+  await openShoppingList(page, buildCatalogList('beef-pho', 'beef-curry', 'borscht'))
+  await page.getByRole('checkbox').last().scrollIntoViewIfNeeded()
+
+  await page.getByRole('radio', { name: 'By recipe' }).click()
+
+  await expect(page.getByRole('heading', { name: 'Beef Curry' })).toBeInViewport()
+})

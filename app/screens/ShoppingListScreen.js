@@ -60,7 +60,7 @@ export function ShoppingListScreen({ navigation }) {
       </View>
       <KeyboardAvoidingView behavior='padding' style={styles.body}>
         {hasLines ? (
-          <ShoppingRows key={grouping} sections={sections} addedLineId={addedLineId} />
+          <ShoppingRows grouping={grouping} sections={sections} addedLineId={addedLineId} />
         ) : (
           <EmptyShoppingList onBrowse={() => navigation.navigate('RecipeList', {})} />
         )}

@@ -1,3 +1,5 @@
+import { getQuickSuggestions } from '../../app/domain/pantry/items'
+import { catalog } from '../../tests/support/catalog'
 import { buildCatalogList, buildPantry, buildPlanEntry, buildTextLine } from '../../tests/support/planning'
 import { buildBookmarks, openApp, openBookmarkedRecipe, pressButton, test } from '../support/app'
 import { startTouch } from '../support/gestures'
@@ -111,22 +113,8 @@ test('Cook With', async ({ page }) => {
 })
 
 test('Cook With, a large pantry and exclusions', async ({ page }) => {
-  const pantry = buildPantry(
-    'beef',
-    'onion',
-    'garlic',
-    'oil',
-    'rice',
-    'egg',
-    'potato',
-    'tomato',
-    'soy-sauce',
-    'butter',
-    'flour',
-    'sugar',
-    'milk',
-    'beef-fat',
-  )
+  const commonIds = getQuickSuggestions([], catalog.ingredientsById).map(ingredient => ingredient.id)
+  const pantry = buildPantry(...commonIds, 'milk', 'parsley')
   await openCookWith(page, { pantry, exclusions: [{ kind: 'ingredient', value: 'chili' }] })
   await captureScreen(page, 'cook-with-large')
 })

@@ -46,7 +46,7 @@ function SlotOption({ slot, meal, isSelected, onPress }) {
 export function AddToPlanSheet({ recipe, initialServings, onClose }) {
   const closeAndRun = useCloseAndRun(onClose)
   const week = useWeek()
-  const { planMeal } = usePlanEdits()
+  const { planMeal } = usePlanEdits({ announcesAddition: true })
   const [selectedSlot, setSelectedSlot] = useState(getDefaultSlot(recipe))
   const [servings, setServings] = useState(initialServings)
   const target = { date: week.selectedDate, slot: selectedSlot, servings }

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native'
-import { useEffect, useMemo, useRef, useState } from 'react'
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { getRowOffset } from '../../domain/shopping/drag'
 import { flattenSections } from '../../domain/shopping/sections'
@@ -28,8 +28,13 @@ function useScrollToLine(listRef, items, lineId) {
   }, [items, lineId, listRef])
 }
 
-/** @param {{ sections: import('../../domain/shopping/sections').ShoppingSection[], addedLineId: string | null }} props */
-export function ShoppingRows({ sections, addedLineId }) {
+/**
+ * @param {object} props
+ * @param {'aisle' | 'recipe'} props.grouping A change scrolls to the top.
+ * @param {import('../../domain/shopping/sections').ShoppingSection[]} props.sections
+ * @param {string | null} props.addedLineId
+ */
+export function ShoppingRows({ grouping, sections, addedLineId }) {
   const listRef = useRef(null)
   const items = useMemo(() => flattenSections(sections), [sections])
   const { drag, overlayTop, dragHandlers } = useRowDrag(listRef, items, useBottomClearance())
@@ -37,6 +42,9 @@ export function ShoppingRows({ sections, addedLineId }) {
   const optionsItem = items.find(item => item.id === optionsItemId)
   useScrollToTop(listRef)
   useScrollToLine(listRef, items, addedLineId)
+  useLayoutEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false })
+  }, [grouping])
 
   function renderItem({ item }) {
     if (item.type === 'heading') {

@@ -25,7 +25,9 @@ function renderBackdrop() {
 export function SwipeToRemove({ itemId, onRemove, children }) {
   const swipeableRef = useRef(null)
 
-  useLayoutEffect(() => swipeableRef.current.reset(), [itemId])
+  useLayoutEffect(() => {
+    swipeableRef.current.reset()
+  }, [itemId])
 
   async function handleOpen() {
     await onRemove()

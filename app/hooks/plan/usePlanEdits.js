@@ -6,7 +6,8 @@ import { menuPlanCollection } from '../../store/collections/menuPlan'
 import { useCollection } from '../useCollection'
 import { useSaveRecipeCopy } from '../useSaveRecipeCopy'
 
-export function usePlanEdits() {
+/** @param {{ announcesAddition?: boolean }} [options] Shows a toast for an addition, where the plan is not in view. */
+export function usePlanEdits({ announcesAddition = false } = {}) {
   const { haptics, ids } = useServices().adapters
   const [entries, updateEntries] = useCollection(menuPlanCollection)
   const saveRecipeCopy = useSaveRecipeCopy()
@@ -29,7 +30,7 @@ export function usePlanEdits() {
       offerUndo(`Replaced ${replacedEntry.recipeName}`, stored =>
         restoreEntry(removeEntry(stored, entry.id), replacedEntry),
       )
-    } else {
+    } else if (announcesAddition) {
       showToast(`Planned for ${formatSlot(entry)}`)
     }
   }
