@@ -1,5 +1,5 @@
 name: Bulgogi
-aliases: [So Bulgogi, Korean Barbecue Beef]
+aliases: [So Bulgogi, Korean Barbecue Beef, Korean BBQ]
 description: Paper-thin ribeye, marinated with pear, soy and sesame, is seared until it caramelizes and eaten in lettuce wraps.
 cuisine: korean
 servings: 4

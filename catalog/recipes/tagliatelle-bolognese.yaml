@@ -1,5 +1,5 @@
 name: Tagliatelle Bolognese
-aliases: [Tagliatelle al Ragù, Ragù alla Bolognese]
+aliases: [Tagliatelle al Ragù, Ragù alla Bolognese, Spaghetti Bolognese, Spag Bol]
 description: Bologna's meat sauce simmers for hours with milk, wine and a little tomato, then clings to ribbons of egg pasta.
 cuisine: italian
 servings: 6

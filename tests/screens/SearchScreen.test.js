@@ -1,4 +1,3 @@
-import '../support/setupBottomSheet'
 import { fireEvent, screen, userEvent } from '@testing-library/react-native'
 import { exclusionsCollection } from '../../app/store/collections/exclusions'
 import { pressButton, pressControl } from '../support/actions'
@@ -6,6 +5,7 @@ import { bundledCatalog } from '../support/catalog'
 import { buildIngredientRow, buildRecipe } from '../support/factories'
 import { renderApp } from '../support/renderApp'
 import { excludeIngredient, excludeTag } from '../support/search'
+import { openSheet } from '../support/sheets'
 
 function buildRows(...ingredientIds) {
   return ingredientIds.map(ingredientId => buildIngredientRow({ ingredientId }))
@@ -40,11 +40,6 @@ function getListedNames() {
 
 function submitQuery(query) {
   return userEvent.type(screen.getByLabelText('Search query'), query, { submitEditing: true })
-}
-
-async function openSheet(buttonName) {
-  await pressButton(buttonName)
-  await screen.findByRole('button', { name: 'Close' })
 }
 
 describe('Search', () => {

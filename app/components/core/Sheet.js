@@ -79,7 +79,7 @@ export function Sheet({ title, isTall = false, action, header, footer, contentKe
     >
       <Frame role='dialog' aria-modal aria-label={title} style={isTall ? styles.fill : { maxHeight }}>
         <View style={styles.titleRow}>
-          <Text variant='title' role='heading' numberOfLines={2} style={styles.fill}>
+          <Text variant='title' role='heading' numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           {action}
@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
   handleIndicator: { width: 40, height: 5, backgroundColor: colors.accent },
   fill: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.gutter, paddingRight: spacing.xs },
+  title: { flex: 1, paddingVertical: spacing.xs },
   content: { gap: spacing.gutter, padding: spacing.gutter, paddingTop: spacing.sm },
   contentUnderHeader: { paddingTop: spacing.gutter },
 })
