@@ -25,6 +25,7 @@ module.exports = defineConfig({
   projects: [
     { name: 'acceptance', testDir: 'e2e', testIgnore: 'screenshots/**' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmark', testDir: 'benchmarks/screens', timeout: 600_000 },
   ],
   use: {
     viewport: { width: 390, height: 844 },
