@@ -3,12 +3,14 @@ import { readFile } from 'node:fs/promises'
 import { concurrently } from 'concurrently'
 
 const ports = JSON.parse(await readFile(new URL('ports.json', import.meta.url), 'utf8'))
+// Offline, Expo CLI reports no account, and Expo Go on an iPhone requires one. EXPO_OFFLINE=0 serves that case.
+const expoEnvironment = { EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1', EXPO_NO_TELEMETRY: '1' }
 
 const { result } = concurrently(
   [
     // On every interface, so that a phone on the same network reaches it.
     `poetry -P server run python -m dev.server --host 0.0.0.0 --port ${ports.api} {@}`,
-    { command: `expo start dev --offline --port ${ports.preview}`, env: { EXPO_NO_TELEMETRY: '1' } },
+    { command: `expo start dev --port ${ports.preview}`, env: expoEnvironment },
   ],
   // raw leaves the terminal to Expo, which prints its QR code only there.
   { raw: true, killOthersOn: ['success', 'failure'], additionalArguments: process.argv.slice(2) },
