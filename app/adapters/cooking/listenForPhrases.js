@@ -6,7 +6,7 @@ const MAX_START_DELAY_MS = 5000
 // iOS before version 18 sends no final result during a run, so a transcript that stops changing counts as final.
 const PHRASE_TIMEOUT_MS = 700
 
-const HARMLESS_ERRORS = ['aborted', 'no-speech', 'speech-timeout']
+const EXPECTED_ERRORS = ['aborted', 'no-speech', 'speech-timeout']
 const STATUS_BY_FATAL_ERROR = {
   'not-allowed': 'permissionDenied',
   'service-not-allowed': 'unsupported',
@@ -18,8 +18,12 @@ const RECOGNITION_OPTIONS = {
   requiresOnDeviceRecognition: true,
   continuous: true,
   interimResults: true,
-  // The library's default mode, "measurement", makes speech output very quiet.
-  iosCategory: { category: 'playAndRecord', categoryOptions: ['defaultToSpeaker', 'allowBluetooth'], mode: 'default' },
+  // The library's default stops the audio of other apps, and its mode, "measurement", makes speech output very quiet.
+  iosCategory: {
+    category: 'playAndRecord',
+    categoryOptions: ['defaultToSpeaker', 'allowBluetooth', 'mixWithOthers'],
+    mode: 'default',
+  },
 }
 const IOS_PLAYBACK_CATEGORY = { category: 'playback', categoryOptions: ['mixWithOthers'], mode: 'default' }
 
@@ -29,7 +33,7 @@ const IOS_PLAYBACK_CATEGORY = { category: 'playback', categoryOptions: ['mixWith
  * @param {import('expo-speech-recognition').ExpoSpeechRecognitionModule} recognizer
  * @param {object} options
  * @param {string[]} options.expectedPhrases Biases recognition toward these phrases.
- * @param {(result: { transcript: string, isFinal: boolean }) => void} options.onResult isFinal is true once a phrase.
+ * @param {(result: { transcript: string, isFinal: boolean }) => void} options.onResult isFinal is true once per phrase.
  * @param {(status: import('./speechRecognition').RecognitionStatus) => void} options.onFailure Listening has stopped.
  * @returns {() => void} Stops listening.
  */
@@ -74,7 +78,7 @@ export function listenForPhrases(recognizer, { expectedPhrases, onResult, onFail
     if (error in STATUS_BY_FATAL_ERROR) {
       removeHandlers()
       onFailure(STATUS_BY_FATAL_ERROR[error])
-    } else if (!HARMLESS_ERRORS.includes(error)) {
+    } else if (!EXPECTED_ERRORS.includes(error)) {
       errorCount += 1
     }
   }

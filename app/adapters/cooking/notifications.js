@@ -14,12 +14,15 @@ const FOREGROUND_BEHAVIOR = {
 
 /** @typedef {{ id: string, title: string, body: string, deadlineMs: number }} LocalNotification */
 
+// Expo Go on Android rejects channel calls. A notification whose channel is missing uses the library's fallback channel.
+function ignoreChannelError() {}
+
 function createChannel() {
   return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: 'Cooking timers',
     importance: Notifications.AndroidImportance.HIGH,
     audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
-  })
+  }).catch(ignoreChannelError)
 }
 
 async function scheduleNotification({ id, title, body, deadlineMs }) {

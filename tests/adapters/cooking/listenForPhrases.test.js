@@ -37,13 +37,21 @@ function getFinalTranscripts(onResult) {
   return onResult.mock.calls.filter(([result]) => result.isFinal).map(([result]) => result.transcript)
 }
 
-test('recognizes on the device, with the iOS speaker at normal volume', () => {
+test('recognizes the expected phrases on the device', () => {
   const { recognizer } = startListening()
 
   expect(recognizer.start.mock.lastCall[0]).toMatchObject({
     requiresOnDeviceRecognition: true,
     contextualStrings: ['next'],
-    iosCategory: { mode: 'default' },
+  })
+})
+
+test('leaves speech and the audio of other apps audible on iOS', () => {
+  const { recognizer } = startListening()
+
+  expect(recognizer.start.mock.lastCall[0].iosCategory).toMatchObject({
+    categoryOptions: expect.arrayContaining(['defaultToSpeaker', 'mixWithOthers']),
+    mode: 'default',
   })
 })
 

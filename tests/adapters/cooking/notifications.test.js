@@ -21,6 +21,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: 0 })
   jest.resetAllMocks()
   scheduledRequests = []
+  Notifications.setNotificationChannelAsync.mockResolvedValue(null)
   Notifications.scheduleNotificationAsync.mockImplementation(async request => scheduledRequests.push(request))
   Notifications.cancelAllScheduledNotificationsAsync.mockImplementation(async () => scheduledRequests.splice(0))
 })
@@ -43,6 +44,14 @@ test('creates a high-importance Android channel', async () => {
   await createNotifications().replaceSchedule([notification])
 
   expect(Notifications.setNotificationChannelAsync.mock.lastCall).toMatchObject(['timers', { importance: 6 }])
+})
+
+test('schedules when the channel cannot be created, as in Expo Go on Android', async () => {
+  Notifications.setNotificationChannelAsync.mockRejectedValue(new Error('NullPointerException'))
+
+  await createNotifications().replaceSchedule([notification])
+
+  expect(scheduledRequests).toHaveLength(1)
 })
 
 test('skips a deadline that iOS could round into the past', async () => {
