@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { Portal, ThemeProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { AnnouncerProvider } from './components/cooking/AnnouncerProvider'
+import { LoadBoundary } from './components/core/LoadBoundary'
 import { ToastProvider } from './components/core/ToastProvider'
 import { TimerAlerts } from './components/timers/TimerAlerts'
 import { ServicesContext } from './context/ServicesContext'
@@ -17,9 +18,12 @@ function OverlayProviders({ children }) {
     <ToastProvider>
       <AnnouncerProvider>
         <TimerAlerts />
-        <Portal.Host>
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-        </Portal.Host>
+        {/* Sheets and dialogs render in these hosts, outside the boundary of the screen that opened them. */}
+        <LoadBoundary exit='none'>
+          <Portal.Host>
+            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          </Portal.Host>
+        </LoadBoundary>
       </AnnouncerProvider>
     </ToastProvider>
   )

@@ -44,31 +44,29 @@ export function RootNavigator() {
   useAccountSync()
 
   return (
-    <LoadBoundary exit='none'>
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
-        <Stack.Screen name='Tabs' component={MainTabs} />
-        <Stack.Screen name='RecipeList' component={RecipeListScreen} />
-        <Stack.Screen name='RecipeDetail' component={RecipeDetailScreen} />
-        <Stack.Screen name='IngredientDetail' component={IngredientDetailScreen} />
-        <Stack.Screen name='HandsFree' component={HandsFreeScreen} />
-        <Stack.Screen name='Bookmarks' component={BookmarksScreen} />
-        <Stack.Screen name='CookWith' component={CookWithScreen} />
-        <Stack.Screen name='Appliances' component={AppliancesScreen} />
-        <Stack.Screen name='ApplianceDetail' component={ApplianceDetailScreen} />
-        <Stack.Screen name='HealthTips' component={HealthTipsScreen} />
-        <Stack.Screen name='Articles' component={ArticlesScreen} />
-        <Stack.Screen name='Article' component={ArticleScreen} />
-        <Stack.Screen name='Settings' component={SettingsScreen} />
-        <Stack.Screen name='About' component={AboutScreen} />
-        <Stack.Screen name='SignIn' component={SignInScreen} />
-        <Stack.Screen name='Community' component={CommunityScreen} />
-        <Stack.Screen name='Report' component={ReportScreen} />
-        <Stack.Screen name='Contribute' component={ContributeScreen} />
-        <Stack.Screen name='MySubmissions' component={MySubmissionsScreen} />
-        <Stack.Screen name='PendingRecipe' component={PendingRecipeScreen} />
-        <Stack.Screen name='Moderation' component={ModerationScreen} />
-        <Stack.Screen name='Review' component={ReviewScreen} />
-      </Stack.Navigator>
-    </LoadBoundary>
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+      <Stack.Screen name='Tabs' component={MainTabs} />
+      <Stack.Screen name='RecipeList' component={RecipeListScreen} />
+      <Stack.Screen name='RecipeDetail' component={RecipeDetailScreen} />
+      <Stack.Screen name='IngredientDetail' component={IngredientDetailScreen} />
+      <Stack.Screen name='HandsFree' component={HandsFreeScreen} />
+      <Stack.Screen name='Bookmarks' component={BookmarksScreen} />
+      <Stack.Screen name='CookWith' component={CookWithScreen} />
+      <Stack.Screen name='Appliances' component={AppliancesScreen} />
+      <Stack.Screen name='ApplianceDetail' component={ApplianceDetailScreen} />
+      <Stack.Screen name='HealthTips' component={HealthTipsScreen} />
+      <Stack.Screen name='Articles' component={ArticlesScreen} />
+      <Stack.Screen name='Article' component={ArticleScreen} />
+      <Stack.Screen name='Settings' component={SettingsScreen} />
+      <Stack.Screen name='About' component={AboutScreen} />
+      <Stack.Screen name='SignIn' component={SignInScreen} />
+      <Stack.Screen name='Community' component={CommunityScreen} />
+      <Stack.Screen name='Report' component={ReportScreen} />
+      <Stack.Screen name='Contribute' component={ContributeScreen} />
+      <Stack.Screen name='MySubmissions' component={MySubmissionsScreen} />
+      <Stack.Screen name='PendingRecipe' component={PendingRecipeScreen} />
+      <Stack.Screen name='Moderation' component={ModerationScreen} />
+      <Stack.Screen name='Review' component={ReviewScreen} />
+    </Stack.Navigator>
   )
 }

@@ -60,7 +60,7 @@ function createNotificationsStandIn(state) {
 
 /** react-native-web always reports a screen reader, which would turn reading aloud off. */
 function createScreenReaderStandIn() {
-  return { isEnabled: async () => false, subscribe: () => () => {} }
+  return { isEnabled: async () => false, subscribe: () => () => {}, announce: () => {} }
 }
 
 /** The state is the global cookingStandIns. Playwright reads it, and may preset its fields before the app loads. */

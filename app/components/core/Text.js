@@ -7,7 +7,14 @@ import * as typography from '../../style/typography'
 export function Text({ variant = 'body', color = colors.textPrimary, isBold, isCentered, style, ...textProps }) {
   return (
     <NativeText
-      style={[styles[variant], { color }, isBold && styles.bold, isCentered && styles.centered, style]}
+      style={[
+        styles[variant],
+        { color },
+        isBold && styles.bold,
+        isCentered && styles.centered,
+        style,
+        textProps.adjustsFontSizeToFit && styles.fitted,
+      ]}
       {...textProps}
     />
   )
@@ -22,4 +29,6 @@ const styles = StyleSheet.create({
   ...typography,
   bold: { fontFamily: fonts.bold },
   centered: { textAlign: 'center' },
+  // iOS scales the font but not lineHeight, so a frame that rounds to just under lineHeight would shrink the text to 4 pt.
+  fitted: { lineHeight: undefined },
 })

@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { Snackbar } from 'react-native-paper'
+import { useServices } from '../../context/ServicesContext'
 import { ToastContext } from '../../context/ToastContext'
 import * as colors from '../../style/colors'
 import * as fonts from '../../style/fonts'
@@ -20,6 +21,7 @@ function Toast({ isVisible, message, action, onDismiss }) {
   return (
     <Snackbar
       visible={isVisible}
+      accessibilityLiveRegion='none'
       duration={action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
       action={action && { ...action, labelStyle: styles.actionLabel }}
       wrapperStyle={keyboardHeight > 0 ? { bottom: keyboardHeight, paddingBottom: 0 } : styles.aboveTabBar}
@@ -32,11 +34,17 @@ function Toast({ isVisible, message, action, onDismiss }) {
 }
 
 export function ToastProvider({ children }) {
+  const { screenReader } = useServices().adapters
   const [toast, setToast] = useState({ id: 0, isVisible: false })
 
-  const showToast = useCallback((message, action) => {
-    setToast(({ id }) => ({ id: id + 1, isVisible: true, message, action }))
-  }, [])
+  const showToast = useCallback(
+    (message, action) => {
+      // Replaces the live region of Snackbar, which iOS does not support.
+      screenReader.announce(message)
+      setToast(({ id }) => ({ id: id + 1, isVisible: true, message, action }))
+    },
+    [screenReader],
+  )
 
   function handleDismiss() {
     // Snackbar dismisses after its action, which may itself have shown the next toast.
