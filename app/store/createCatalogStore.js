@@ -3,6 +3,14 @@ import { getPhotoUris, indexCatalog } from '../domain/catalog'
 import { readStoredCatalog, writeStoredCatalog } from './catalogStorage'
 import { createDeviceQuery } from './deviceQuery'
 
+const INDEX_NAMES = ['recipesById', 'ingredientsById', 'appliancesById', 'articlesById', 'tagsById']
+
+/** An item that an update removes leaves the lists, but its id resolves until the next launch, for any open screen. */
+function retainRemovedItems(catalog, previousCatalog) {
+  const mergedIndexes = INDEX_NAMES.map(name => [name, new Map([...previousCatalog[name], ...catalog[name]])])
+  return { ...catalog, ...Object.fromEntries(mergedIndexes) }
+}
+
 export function createCatalogStore({ bundledCatalog, storage, images, apiClient, queryClient }) {
   const query = createDeviceQuery('catalog', async () => {
     // An unreadable stored catalog is no loss: the next update check downloads it again.
@@ -13,7 +21,8 @@ export function createCatalogStore({ bundledCatalog, storage, images, apiClient,
   let runningUpdate = null
 
   async function installNewerCatalog() {
-    const localVersion = (await readCatalog()).catalogVersion
+    const localCatalog = await readCatalog()
+    const localVersion = localCatalog.catalogVersion
     if ((await fetchCatalogVersion(apiClient)) <= localVersion) {
       return false
     }
@@ -26,7 +35,7 @@ export function createCatalogStore({ bundledCatalog, storage, images, apiClient,
       await images.download(photoUri)
     }
     await writeStoredCatalog(storage, catalog)
-    queryClient.setQueryData(query.queryKey, indexCatalog(catalog))
+    queryClient.setQueryData(query.queryKey, retainRemovedItems(indexCatalog(catalog), localCatalog))
     return true
   }
 

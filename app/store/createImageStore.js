@@ -1,5 +1,6 @@
 import { REQUEST_TIMEOUT_MS } from '../api/createApiClient'
 
+/** The name has no extension: a community photoUri has none, and expo-image reads the format from the content. */
 function getFileName(photoUri) {
   return photoUri.replace(/[^\w-]/g, '_')
 }

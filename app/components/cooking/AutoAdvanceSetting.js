@@ -4,7 +4,7 @@ import { useVoiceSetting } from '../../hooks/cooking/useVoiceSetting'
 import { useSettings } from '../../hooks/useSettings'
 import { RowGroup } from '../core/RowGroup'
 import { SwitchRow } from '../core/SwitchRow'
-import { StepperRow } from './StepperRow'
+import { SettingStepperRow } from './SettingStepperRow'
 
 export function AutoAdvanceSetting() {
   const { settings, changeSettings } = useSettings()
@@ -19,15 +19,14 @@ export function AutoAdvanceSetting() {
         onChange={autoAdvance => changeSettings({ autoAdvance })}
       />
       {settings.autoAdvance && (
-        <StepperRow
+        <SettingStepperRow
+          settingName='stepDelaySec'
           label='Delay'
           description={effectiveDelaySec > settings.stepDelaySec && `${effectiveDelaySec} s with voice commands`}
-          value={settings.stepDelaySec}
           range={STEP_DELAY_RANGE}
-          valueLabel={`${settings.stepDelaySec} s`}
+          formatValue={delaySec => `${delaySec} s`}
           decrementLabel='Shorter delay'
           incrementLabel='Longer delay'
-          onChange={stepDelaySec => changeSettings({ stepDelaySec })}
         />
       )}
     </RowGroup>

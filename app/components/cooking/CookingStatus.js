@@ -42,6 +42,9 @@ export function CookingStatus({ session, onPress }) {
   const isCallToAction = canEnable && !isEnabled
   const hintColor = isCallToAction ? colors.darkTextPrimary : colors.darkTextSecondary
 
+  if (session.isFinished && !isEnabled) {
+    return null
+  }
   return (
     <Touchable style={styles.status} onPress={onPress}>
       {playbackMessage && (

@@ -1,18 +1,16 @@
 import { useAnnouncer } from '../../context/AnnouncerContext'
 import { SPEECH_RATE_RANGE } from '../../domain/settings'
-import { useSettings } from '../../hooks/useSettings'
 import * as colors from '../../style/colors'
 import { Icon } from '../core/Icon'
 import { Row } from '../core/Row'
 import { RowGroup } from '../core/RowGroup'
 import { LabeledSection } from '../core/Section'
+import { SettingStepperRow } from './SettingStepperRow'
 import { SPEECH_FAILURE_TEXT } from './StepNotice'
-import { StepperRow } from './StepperRow'
 
 const SAMPLE_TEXT = 'Sear the steak for 3 minutes, until well browned.'
 
 export function SpeechRateSetting() {
-  const { settings, changeSettings } = useSettings()
   const { announce, cancelAnnouncements } = useAnnouncer()
 
   function playSample() {
@@ -23,14 +21,13 @@ export function SpeechRateSetting() {
   return (
     <LabeledSection label='Reading aloud'>
       <RowGroup>
-        <StepperRow
+        <SettingStepperRow
+          settingName='speechRate'
           label='Speech rate'
-          value={settings.speechRate}
           range={SPEECH_RATE_RANGE}
-          valueLabel={`${settings.speechRate}×`}
+          formatValue={rate => `${rate}×`}
           decrementLabel='Slower speech'
           incrementLabel='Faster speech'
-          onChange={speechRate => changeSettings({ speechRate })}
         />
         <Row label='Play a sample' description='No sound? Check volume and silent mode.' onPress={playSample}>
           <Icon name='play-circle' size={32} color={colors.accentStrong} />

@@ -2,6 +2,7 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native'
 import { pressButton } from '../../support/actions'
 import { createFakeAdapters } from '../../support/adapters'
 import { advanceTime, finishSpeech, renderCooking, sayPhrase, setAppActive } from '../../support/cooking'
+import { buildCommunityRecipe } from '../../support/factories'
 
 const settings = { voiceCommands: true }
 const autoAdvanceSettings = { voiceCommands: true, autoAdvance: true, stepDelaySec: 0 }
@@ -93,6 +94,14 @@ test('does not listen until voice commands are turned on', async () => {
   const { speechRecognition } = await renderOptions()
 
   expect(speechRecognition.isListening()).toBe(false)
+})
+
+test('does not offer voice commands once the recipe is finished', async () => {
+  await renderCooking({ recipe: buildCommunityRecipe({ steps: ['Slice and serve.'] }) })
+
+  await pressButton('Finish')
+
+  expect(screen.queryByText('Turn on voice commands')).not.toBeOnTheScreen()
 })
 
 test('listens once the microphone is allowed', async () => {
