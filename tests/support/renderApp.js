@@ -1,5 +1,6 @@
 import { notifyManager } from '@tanstack/react-query'
 import { renderAsync } from '@testing-library/react-native'
+import { Animated } from 'react-native'
 import { AppProviders } from '../../app/AppProviders'
 import { RootNavigator } from '../../app/navigation/RootNavigator'
 import { preloadDeviceData } from '../../app/store/preloadDeviceData'
@@ -9,6 +10,8 @@ const TAB_NAMES = ['Home', 'Search', 'Planner', 'Shopping', 'More']
 
 // By default React Query notifies from a timeout, which would fire after act() has returned.
 notifyManager.setScheduler(notify => Promise.resolve().then(notify))
+// So would the state update that the tab navigator schedules when its transition ends. The tabs have no animation.
+Animated.parallel = () => ({ start() {} })
 
 function buildNavigationState(routeName, params) {
   const state = { routes: [{ name: routeName, params }] }
