@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form'
+import { useController, useWatch } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import * as colors from '../../style/colors'
 import * as spacing from '../../style/spacing'
@@ -39,7 +39,8 @@ function ServingsField() {
   )
 }
 
-export function BasicFields() {
+function TimeField() {
+  const isBareNumber = /^[\d\s]*$/.test(useWatch({ name: 'timeMin' }))
   const minutesSuffix = (
     <Text color={colors.textSecondary} style={styles.suffix}>
       min
@@ -47,18 +48,27 @@ export function BasicFields() {
   )
 
   return (
+    <LabeledField
+      name='timeMin'
+      label='Total time'
+      accessibilityHint='In minutes, or hours and minutes'
+      // The numeric keypads have no letters for "1h30".
+      keyboardType='numbers-and-punctuation'
+      autoCapitalize='none'
+      autoCorrect={false}
+      accessory={isBareNumber && minutesSuffix}
+      style={styles.time}
+    />
+  )
+}
+
+export function BasicFields() {
+  return (
     <>
       <LabeledField name='name' label='Recipe name' placeholder='What do you call it?' autoCapitalize='words' />
       <View style={styles.row}>
         <ServingsField />
-        <LabeledField
-          name='timeMin'
-          label='Total time'
-          accessibilityHint='In minutes'
-          inputMode='numeric'
-          accessory={minutesSuffix}
-          style={styles.time}
-        />
+        <TimeField />
       </View>
       <LabeledField name='cookware' label='Cookware (optional)' placeholder='Such as wok, small saucepan' />
     </>

@@ -1,5 +1,6 @@
 import { formatFraction } from '../quantity/formatNumber'
 import { parseQuantity } from '../quantity/parseQuantity'
+import { parseTotalTime } from './parseTotalTime'
 
 /**
  * The Contribute form as the cook typed it.
@@ -17,6 +18,9 @@ import { parseQuantity } from '../quantity/parseQuantity'
  * @property {{ name: string, quantity: string, unit: string | null }[]} ingredients
  * @property {{ text: string }[]} steps
  */
+
+// Every comma except a decimal one, as in "1,5 l saucepan".
+const COOKWARE_SEPARATOR = /(?<!\d),|,(?!\d)/
 
 export const BLANK_INGREDIENT = { name: '', quantity: '', unit: null }
 export const BLANK_STEP = { text: '' }
@@ -48,12 +52,18 @@ export function dropBlankRows(values) {
   }
 }
 
-/** @returns {boolean} Whether values hold anything worth keeping as a draft. */
+/** @returns {boolean} false for a blank form, which is not stored as a draft. */
 export function hasContent(values) {
   const { ingredients, steps } = dropBlankRows(values)
   const texts = [values.name, values.timeMin, values.cookware]
   const lists = [ingredients, steps, values.courseTags, values.tasteTags, values.methodTags]
   return values.photo !== null || values.isPickingPhoto || texts.some(hasText) || lists.flat().length > 0
+}
+
+/** @returns {boolean} Whether both FormValues are equal apart from blank rows and isPickingPhoto. */
+export function isSameRecipe(firstValues, secondValues) {
+  const serializeRecipe = values => JSON.stringify({ ...dropBlankRows(values), isPickingPhoto: false })
+  return serializeRecipe(firstValues) === serializeRecipe(secondValues)
 }
 
 function buildIngredientInput(row) {
@@ -69,9 +79,9 @@ export function buildSubmissionInput(values) {
   return {
     name: name.trim(),
     servings,
-    timeMin: /^\s*\d+\s*$/.test(timeMin) ? Number(timeMin) : NaN,
+    timeMin: parseTotalTime(timeMin),
     cookware: cookware
-      .split(',')
+      .split(COOKWARE_SEPARATOR)
       .filter(hasText)
       .map(text => text.trim()),
     courseTags,

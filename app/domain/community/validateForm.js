@@ -1,7 +1,7 @@
 import jsonSchemas from '../../generated/apiSchemas.json'
 import { createApiValidator } from '../apiSchemas'
 import { parseQuantity } from '../quantity/parseQuantity'
-import { formatCount } from '../text'
+import { formatCount, formatMinutes } from '../text'
 import { describeLengthIssue } from './errorMessages'
 import { BLANK_VALUES, buildSubmissionInput, dropBlankRows } from './formValues'
 
@@ -24,9 +24,11 @@ const QUANTITY_MESSAGES = {
   notPositive: 'Enter an amount above 0, or leave it empty.',
 }
 
-function describeTimeIssue() {
-  const { minimum, maximum } = jsonSchemas.SubmissionInput.properties.timeMin
-  return `Enter whole minutes, from ${minimum} to ${maximum}.`
+function describeTimeIssue({ code }) {
+  const { maximum } = jsonSchemas.SubmissionInput.properties.timeMin
+  return code === 'too_big'
+    ? `Enter ${formatMinutes(maximum)} or less.`
+    : 'Enter one time, such as 45 min or 1 hr 30 min.'
 }
 
 function describeQuantityIssue(row) {
@@ -37,7 +39,7 @@ function describeQuantityIssue(row) {
 function describeIssue(issue, values) {
   const [fieldName, rowIndex, rowKey] = issue.path
   if (fieldName === 'timeMin') {
-    return describeTimeIssue()
+    return describeTimeIssue(issue)
   }
   if (rowKey === 'quantity') {
     return describeQuantityIssue(dropBlankRows(values).ingredients[rowIndex])

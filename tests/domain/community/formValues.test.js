@@ -11,7 +11,7 @@ import { buildCommunityRecipe, buildCommunityRow } from '../../support/factories
 test('builds the upload from the form as it was typed', () => {
   const values = buildValues({
     name: ' Pot Roast ',
-    cookware: 'Dutch oven, , tongs,',
+    cookware: 'Dutch oven, ,1,5 l saucepan,',
     steps: [{ text: 'Braise it. ' }, BLANK_STEP],
   })
 
@@ -19,13 +19,29 @@ test('builds the upload from the form as it was typed', () => {
     name: 'Pot Roast',
     servings: 4,
     timeMin: 210,
-    cookware: ['Dutch oven', 'tongs'],
+    cookware: ['Dutch oven', '1,5 l saucepan'],
     courseTags: ['main'],
     tasteTags: [],
     methodTags: [],
     ingredients: [{ name: 'Chuck roast', quantity: 1.5, unit: 'kg' }],
     steps: ['Braise it.'],
   })
+})
+
+test.each([
+  ['45m', 45],
+  [' 90  mins. ', 90],
+  ['2 Hours', 120],
+  ['1h30', 90],
+  ['1 hr 5 min', 65],
+  ['1 hour and 15 minutes', 75],
+  ['1,5 h', 90],
+  ['1 1/2 hours', 90],
+  ['1½ hrs', 90],
+  ['1:30', 90],
+  ['0:45', 45],
+])('parses the total time "%s" as %d minutes', (timeMin, expectedMinutes) => {
+  expect(buildSubmissionInput(buildValues({ timeMin })).timeMin).toBe(expectedMinutes)
 })
 
 test('sends no unit for a row without a quantity', () => {
