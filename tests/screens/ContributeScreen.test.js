@@ -40,6 +40,17 @@ describe('saving', () => {
     expect(await drafts.readItems()).toEqual([buildOutboxItem()])
   })
 
+  test('leaves a queued recipe queued when its photo picker is canceled', async () => {
+    const { adapters, drafts } = await renderDraft({ status: 'queued' })
+    adapters.photoPicker.pickPhoto.mockResolvedValue({})
+
+    await openSheet('Change photo')
+    await pressButton('Choose from gallery')
+    await waitForAutosave()
+
+    expect(await drafts.readItems()).toMatchObject([{ status: 'queued', values: buildValues() }])
+  })
+
   test('keeps a recipe queued when it is submitted right after an edit', async () => {
     await renderDraft()
 

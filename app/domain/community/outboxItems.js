@@ -1,4 +1,4 @@
-import { BLANK_VALUES, buildFormValues } from './formValues'
+import { BLANK_VALUES, buildFormValues, hasContent, isSameRecipe } from './formValues'
 import { mapServerErrors } from './validateForm'
 
 /**
@@ -12,7 +12,7 @@ import { mapServerErrors } from './validateForm'
  * @property {number | null} revision The revision of the rejected submission that it edits; null for a new recipe.
  * @property {import('./formValues').FormValues} values
  * @property {{ message: string, fieldErrors: Record<string, string> } | null} refusal Why an upload was not accepted.
- * @property {string} updatedAt
+ * @property {string} [updatedAt] Absent until the item is stored.
  */
 
 const SUPERSEDED_MESSAGE = 'Another version was already sent. You can submit this one as a new recipe.'
@@ -34,6 +34,22 @@ export function createBlankDraft(id, authorId) {
 /** @param {import('../apiSchemas').ApiSchemas['Submission']} submission A rejected submission. */
 export function createRevisionDraft({ id, revision, recipe }) {
   return { ...createBlankDraft(id, recipe.authorId), revision, values: buildFormValues(recipe) }
+}
+
+/**
+ * @param {OutboxItem} initialItem What the form opened with.
+ * @returns {OutboxItem | null} What to store for values, or null to store nothing. Only a change of the recipe itself
+ *   turns a queued or rejected one into a draft.
+ */
+export function applyEdit(initialItem, values) {
+  if (!hasContent(values)) {
+    return null
+  }
+  if (!isSameRecipe(initialItem.values, values)) {
+    return { ...initialItem, status: 'draft', values, refusal: null }
+  }
+  const wasStored = initialItem.updatedAt !== undefined
+  return wasStored || values.isPickingPhoto ? { ...initialItem, values } : null
 }
 
 /** @returns {OutboxItem} item as a draft with the messages of the refusal, under unusedId if its own id is unusable. */

@@ -2,14 +2,15 @@ import debounce from 'lodash.debounce'
 import { useEffect, useMemo, useState } from 'react'
 import { useServices } from '../../context/ServicesContext'
 import { useToast } from '../../context/ToastContext'
-import { hasContent } from '../../domain/community/formValues'
+import { getSaveErrorMessage } from '../../domain/community/errorMessages'
+import { applyEdit } from '../../domain/community/outboxItems'
 import { useValuesChange } from './useValuesChange'
 
 const SAVE_DELAY_MS = 400
 const MAX_SAVE_DELAY_MS = 2000
 
 /**
- * Stores every change of form as a draft: after a pause in typing, on leaving the form and on leaving the app.
+ * Stores every change of form: after a pause in typing, on leaving the form and on leaving the app.
  *
  * @returns {{ saveStatus: 'idle' | 'saved' | 'failed', flushSave: () => Promise<void> }}
  */
@@ -20,13 +21,13 @@ export function useAutosave(form, draft) {
 
   const scheduleSave = useMemo(() => {
     async function saveValues(values) {
-      const item = { ...draft, status: 'draft', values, refusal: null }
+      const item = applyEdit(draft, values)
       try {
-        await (hasContent(values) ? drafts.saveItem(item) : drafts.removeItem(item.id))
-        setSaveStatus(hasContent(values) ? 'saved' : 'idle')
-      } catch {
+        await (item ? drafts.saveItem(item) : drafts.removeItem(draft.id))
+        setSaveStatus(item?.status === 'draft' ? 'saved' : 'idle')
+      } catch (error) {
         setSaveStatus('failed')
-        showToast('Your draft wasn’t saved. Check your phone’s free space.')
+        showToast(getSaveErrorMessage(error))
       }
     }
     return debounce(saveValues, SAVE_DELAY_MS, { maxWait: MAX_SAVE_DELAY_MS })

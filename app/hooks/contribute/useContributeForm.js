@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useServices } from '../../context/ServicesContext'
 import { useToast } from '../../context/ToastContext'
+import { getSaveErrorMessage } from '../../domain/community/errorMessages'
 import { findFirstErrorPath, validateForm } from '../../domain/community/validateForm'
 import { useAutosave } from './useAutosave'
 import { useValuesChange } from './useValuesChange'
@@ -45,8 +46,8 @@ export function useContributeForm(draft, onInvalid) {
       await outbox.submitItem({ ...draft, values })
       adapters.haptics.signalSuccess()
       setIsQueued(true)
-    } catch {
-      showToast('Your recipe wasn’t saved. Check your phone’s free space and try again.')
+    } catch (error) {
+      showToast(getSaveErrorMessage(error))
     }
   }
 

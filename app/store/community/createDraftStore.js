@@ -1,10 +1,27 @@
 import { applyRefusal, getPhotoFileNames } from '../../domain/community/outboxItems'
 import { outboxCollection } from '../collections/outbox'
+import { getJsonByteLength } from './getJsonByteLength'
+
+// All items share one row, and a row that Android cannot read would lose every one of them.
+const MAX_OUTBOX_BYTES = 1_000_000
+
+class OutboxSizeError extends Error {
+  userMessage = 'Your drafts hold too much text. Shorten this one or delete another.'
+}
+
+function upsertItem(storedItems, item) {
+  const items = [...storedItems.filter(({ id }) => id !== item.id), item]
+  if (getJsonByteLength(items) > MAX_OUTBOX_BYTES) {
+    throw new OutboxSizeError(`item "${item.id}": the outbox would exceed ${MAX_OUTBOX_BYTES} bytes`)
+  }
+  return items
+}
 
 /** Stores OutboxItems and their photo files. A file is removed only after the last item that used it is gone. */
 export function createDraftStore({ adapters, collections }) {
   const { ids, photoEncoder, photoFiles, temporaryFiles } = adapters
-  const readItems = () => collections.read(outboxCollection)
+  // Unlike collections.read, an update waits for earlier writes, such as the last save of a form that just closed.
+  const readItems = () => collections.update(outboxCollection, items => items)
 
   function removePhotosExcept(fileNames, items) {
     const usedFileNames = getPhotoFileNames(items)
@@ -28,12 +45,7 @@ export function createDraftStore({ adapters, collections }) {
 
   return {
     readItems,
-
-    saveItem(item) {
-      const savedItem = { ...item, updatedAt: new Date().toISOString() }
-      return updateItems(items => [...items.filter(({ id }) => id !== item.id), savedItem])
-    },
-
+    saveItem: item => updateItems(items => upsertItem(items, { ...item, updatedAt: new Date().toISOString() })),
     removeItem: id => updateItems(items => items.filter(item => item.id !== id)),
     removeSentItem: item => replaceIfUnchanged(item, []),
     markRefused: (item, refusal) => replaceIfUnchanged(item, [applyRefusal(item, refusal, ids.createId())]),

@@ -162,6 +162,19 @@ test('sends a locked item only once it is unlocked', async () => {
   expect(getUploads(services)).toHaveLength(1)
 })
 
+test('does not upload an item that is unlocked while its change to a draft is being written', async () => {
+  const services = await createQueuedServices()
+  const unlockItem = services.outbox.lockItem(SUBMISSION_ID)
+  await launchSync(services)
+  services.adapters.storage.setItem.mockReturnValueOnce(new Promise(() => {}))
+
+  services.drafts.saveItem(buildOutboxItem({ status: 'draft' }))
+  unlockItem()
+  await flushPromises()
+
+  expect(getUploads(services)).toEqual([])
+})
+
 test('reports the progress of an upload', async () => {
   const services = await createQueuedServices()
   services.apiMock.onPost('/submissions').reply(createDelayedReply().getReply)
