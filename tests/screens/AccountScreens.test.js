@@ -73,11 +73,23 @@ describe('Settings', () => {
 
   test('shows a failed account deletion in the dialog', async () => {
     const { apiMock } = await renderApp('Settings', { services: await createSignedInServices() })
-    apiMock.onDelete('/account').networkError()
+    apiMock.onAny('/account').networkError()
 
     await confirmDeletion('Delete my account and data', 'Delete everything')
 
     expect(screen.getByText('Couldn’t reach Braise. Check your connection and try again.')).toBeOnTheScreen()
+  })
+
+  test('completes an account deletion that is repeated after a lost response', async () => {
+    const { apiMock } = await renderApp('Settings', { services: await createSignedInServices() })
+    apiMock.onGet('/account').replyOnce(200, SAM)
+    apiMock.onDelete('/account').networkErrorOnce()
+    await confirmDeletion('Delete my account and data', 'Delete everything')
+    apiMock.onAny('/account').reply(401, buildErrorBody('unauthenticated'))
+
+    await pressButton('Delete everything')
+
+    expect(screen.getByText('Your account and data were deleted.')).toBeOnTheScreen()
   })
 
   test('erases local data while signed out', async () => {

@@ -1,18 +1,20 @@
 import { useNavigation } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
 import { useServices } from '../../context/ServicesContext'
 import { useToast } from '../../context/ToastContext'
-import { deleteAccountAndData, erasePersonalData } from '../../store/community/erasePersonalData'
+import { createAccountDeletion } from '../../store/community/createAccountDeletion'
+import { erasePersonalData } from '../../store/community/erasePersonalData'
 
 /** @returns A mutation that takes `{ includesAccount }`. */
 export function useDataDeletion() {
   const services = useServices()
   const navigation = useNavigation()
   const showToast = useToast()
+  const [deleteAccountAndData] = useState(() => createAccountDeletion(services))
 
   return useMutation({
-    mutationFn: ({ includesAccount }) =>
-      includesAccount ? deleteAccountAndData(services) : erasePersonalData(services),
+    mutationFn: ({ includesAccount }) => (includesAccount ? deleteAccountAndData() : erasePersonalData(services)),
     onSuccess(_, { includesAccount }) {
       // Mounted screens still hold personal state, such as the text of a search.
       navigation.reset({ routes: [{ name: 'Tabs' }] })

@@ -1,18 +1,37 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
+import { getJsonByteLength } from './getJsonByteLength'
 import { ACCOUNT_KEY, createOwnSubmissionsQuery, isPersistedKey, SERVER_KEY } from './serverQueries'
 
 const STORAGE_KEY = 'serverCache'
 // Raise it when the shape of a persisted response changes; the saved copy is then discarded.
 const FORMAT_VERSION = '1'
+const MAX_LIST_BYTES = 400_000
 
-/** Bounds the saved copy, because Android cannot read a row over about 2 MB. */
-function keepFirstPage(data) {
-  return data.pages ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data
+function truncateList(items) {
+  let byteLength = 0
+  return items.filter(item => {
+    byteLength += getJsonByteLength(item)
+    return byteLength <= MAX_LIST_BYTES
+  })
+}
+
+/** A paged list keeps its first page without nextCursor, which would skip the truncated items. */
+function truncateData(data) {
+  if (!data.pages) {
+    return truncateList(data)
+  }
+  return { pages: [{ items: truncateList(data.pages[0].items), nextCursor: null }], pageParams: [null] }
+}
+
+/** Truncates here, where calls are throttled; the serializeData option runs on every change of any query. */
+function serializeClient(client) {
+  const truncateQuery = query => ({ ...query, state: { ...query.state, data: truncateData(query.state.data) } })
+  return JSON.stringify({ ...client, clientState: { queries: client.clientState.queries.map(truncateQuery) } })
 }
 
 /** Server data that can be fetched again, and its saved copy for offline use. */
 export function createServerCache({ apiClient, queryClient, storage }) {
-  const persister = createAsyncStoragePersister({ storage, key: STORAGE_KEY })
+  const persister = createAsyncStoragePersister({ storage, key: STORAGE_KEY, serialize: serializeClient })
 
   function persistUnlessEmpty(client) {
     return client.clientState.queries.length > 0 ? persister.persistClient(client) : undefined
@@ -26,15 +45,13 @@ export function createServerCache({ apiClient, queryClient, storage }) {
     return persister.removeClient()
   }
 
-  const invalidate = () => queryClient.invalidateQueries({ queryKey: SERVER_KEY })
-
   function replaceSubmission(authorId, submissionId, replacements) {
     const { queryKey } = createOwnSubmissionsQuery(apiClient, authorId)
     queryClient.setQueryData(queryKey, (cached = []) => [
       ...replacements,
       ...cached.filter(submission => submission.id !== submissionId),
     ])
-    invalidate()
+    queryClient.invalidateQueries({ queryKey: SERVER_KEY })
   }
 
   return {
@@ -44,9 +61,8 @@ export function createServerCache({ apiClient, queryClient, storage }) {
       buster: FORMAT_VERSION,
       maxAge: Infinity,
       dehydrateOptions: {
-        // A query whose refetch failed still has data worth keeping.
+        // The default drops a query whose refetch failed, although it still has data.
         shouldDehydrateQuery: query => isPersistedKey(query.queryKey) && query.state.data !== undefined,
-        serializeData: keepFirstPage,
       },
     },
     invalidateAccountData: () => queryClient.invalidateQueries({ queryKey: ACCOUNT_KEY }),

@@ -1,4 +1,3 @@
-import { deleteAccount } from '../../api/account'
 import { ALL_COLLECTIONS } from '../collections'
 import { removeUnusedDownloads } from '../removeUnusedDownloads'
 
@@ -16,10 +15,4 @@ export async function erasePersonalData(services) {
     adapters.notifications.replaceSchedule([]),
     adapters.imageCache.clear(),
   ])
-}
-
-/** The device is erased only after the server confirms. */
-export async function deleteAccountAndData(services) {
-  await deleteAccount(services.apiClient)
-  await erasePersonalData(services)
 }

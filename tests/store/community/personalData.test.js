@@ -1,18 +1,25 @@
-import { persistQueryClientSubscribe } from '@tanstack/react-query-persist-client'
-import { deleteAccountAndData, erasePersonalData } from '../../../app/store/community/erasePersonalData'
+import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client'
+import { createAccountDeletion } from '../../../app/store/community/createAccountDeletion'
+import { erasePersonalData } from '../../../app/store/community/erasePersonalData'
 import {
   createCommunityQuery,
   createOwnSubmissionsQuery,
   createPendingQuery,
 } from '../../../app/store/community/serverQueries'
-import { buildOutboxItem, buildServerRecipe, buildSubmission, SAM } from '../../support/communityFactories'
-import { createDelayedReply, createSignedInServices } from '../../support/communityServices'
+import {
+  buildErrorBody,
+  buildOutboxItem,
+  buildServerRecipe,
+  buildSubmission,
+  SAM,
+} from '../../support/communityFactories'
+import { createDelayedReply, createSignedInServices, restartServices } from '../../support/communityServices'
 import { launchSync } from '../../support/sync'
 
 const PERSIST_THROTTLE_MS = 1000
 const recipeCopy = buildServerRecipe()
 
-async function createUsedServices() {
+async function createServicesWithData() {
   const services = await createSignedInServices({
     stored: {
       bookmarks: [{ recipeId: recipeCopy.id, createdAt: '2027-01-08T18:00:00.000Z' }],
@@ -38,7 +45,7 @@ async function readSettledRows({ adapters }) {
 
 describe('the saved copy of server data', () => {
   test('keeps My Submissions after a failed refetch', async () => {
-    const services = await createUsedServices()
+    const services = await createServicesWithData()
     await loadOwnSubmissions(services)
 
     await loadOwnSubmissions(services, 403)
@@ -47,7 +54,7 @@ describe('the saved copy of server data', () => {
   })
 
   test('holds only the first page of Community', async () => {
-    const services = await createUsedServices()
+    const services = await createServicesWithData()
     const { apiClient, apiMock, queryClient } = services
     apiMock.onGet('/community').replyOnce(200, { items: [buildServerRecipe({ name: 'Page one' })], nextCursor: 'next' })
     apiMock.onGet('/community').replyOnce(200, { items: [buildServerRecipe({ name: 'Page two' })], nextCursor: null })
@@ -57,8 +64,22 @@ describe('the saved copy of server data', () => {
     expect((await readSettledRows(services)).serverCache.match(/Page \w+/g)).toEqual(['Page one'])
   })
 
+  test('restores the newest submissions of a list that exceeds the row limit of Android', async () => {
+    const services = await createServicesWithData()
+    const recipe = buildServerRecipe({ steps: Array(50).fill('牛'.repeat(1000)) })
+    const submissions = Array.from({ length: 20 }, (_, index) => buildSubmission({ id: `id-${index}`, recipe }))
+    const { queryKey } = createOwnSubmissionsQuery(services.apiClient, SAM.userId)
+    services.queryClient.setQueryData(queryKey, submissions)
+    await readSettledRows(services)
+
+    const { queryClient, serverCache } = await restartServices(services)
+    await persistQueryClientRestore({ queryClient, ...serverCache.persistOptions })
+
+    expect(queryClient.getQueryData(queryKey)).toMatchObject([{ id: 'id-0' }, { id: 'id-1' }])
+  })
+
   test('never holds the moderation queue', async () => {
-    const services = await createUsedServices()
+    const services = await createServicesWithData()
     services.apiMock.onGet('/moderation/pending').reply(200, { items: [buildSubmission()], nextCursor: null })
 
     await services.queryClient.fetchInfiniteQuery(createPendingQuery(services.apiClient, SAM.userId))
@@ -67,7 +88,7 @@ describe('the saved copy of server data', () => {
   })
 
   test('loses My Submissions on sign-out', async () => {
-    const services = await createUsedServices()
+    const services = await createServicesWithData()
     await loadOwnSubmissions(services)
 
     await services.session.signOut()
@@ -78,7 +99,7 @@ describe('the saved copy of server data', () => {
 
 describe('erasing personal data', () => {
   test('leaves no key, although a throttled cache write was waiting', async () => {
-    const services = await createUsedServices()
+    const services = await createServicesWithData()
     await loadOwnSubmissions(services)
     await loadOwnSubmissions(services)
 
@@ -88,7 +109,7 @@ describe('erasing personal data', () => {
   })
 
   test('leaves no key, although an upload was in progress', async () => {
-    const services = await createUsedServices()
+    const services = await createServicesWithData()
     const { getReply, sendReply } = createDelayedReply()
     services.apiMock.onPost('/submissions').reply(getReply)
     await services.outbox.submitItem(buildOutboxItem())
@@ -101,7 +122,7 @@ describe('erasing personal data', () => {
   })
 
   test('removes draft photos, downloaded community photos and the image cache', async () => {
-    const services = await createUsedServices()
+    const services = await createServicesWithData()
     const { imageCache, imageFiles, photoFiles } = services.adapters
 
     await erasePersonalData(services)
@@ -112,7 +133,7 @@ describe('erasing personal data', () => {
   })
 
   test('cancels the notifications of running timers', async () => {
-    const services = await createUsedServices()
+    const services = await createServicesWithData()
     services.adapters.notifications.schedule = [{ id: 'simmer-timer' }]
 
     await erasePersonalData(services)
@@ -123,20 +144,33 @@ describe('erasing personal data', () => {
 
 describe('deleting the account', () => {
   test('erases the device once the server confirms', async () => {
-    const services = await createUsedServices()
+    const services = await createServicesWithData()
+    services.apiMock.onGet('/account').reply(200, SAM)
     services.apiMock.onDelete('/account').reply(204)
 
-    await deleteAccountAndData(services)
+    await createAccountDeletion(services)()
 
     expect(await readSettledRows(services)).toEqual({})
     expect(services.adapters.tokenStore.token).toBeNull()
   })
 
-  test.each([200, 401, 500])('keeps the drafts when the answer is %d', async status => {
-    const services = await createUsedServices()
+  test.each([200, 500])('keeps the drafts when the response status is %d', async status => {
+    const services = await createServicesWithData()
+    services.apiMock.onGet('/account').reply(200, SAM)
     services.apiMock.onDelete('/account').reply(status)
 
-    await expect(deleteAccountAndData(services)).rejects.toMatchObject({ status })
+    await expect(createAccountDeletion(services)()).rejects.toMatchObject({ status })
+
+    expect(await services.drafts.readItems()).toHaveLength(1)
+  })
+
+  test('keeps the drafts on every attempt when the token had already expired', async () => {
+    const services = await createServicesWithData()
+    services.apiMock.onAny('/account').reply(401, buildErrorBody('unauthenticated'))
+    const deleteAccountAndData = createAccountDeletion(services)
+    await Promise.allSettled([deleteAccountAndData()])
+
+    await expect(deleteAccountAndData()).rejects.toMatchObject({ status: 401 })
 
     expect(await services.drafts.readItems()).toHaveLength(1)
   })
