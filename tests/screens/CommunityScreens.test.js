@@ -75,6 +75,19 @@ describe('Community', () => {
     expect(screen.queryByText('Backyard Steak')).not.toBeOnTheScreen()
     expect(screen.getByText('Match Day Chili')).toBeOnTheScreen()
   })
+
+  test('keeps the bookmarked recipe of a blocked author, and marks its byline', async () => {
+    const stored = {
+      blockedAuthors: [{ authorId: STEAK.authorId, authorName: 'Maya' }],
+      bookmarks: [{ recipeId: STEAK.id, createdAt: '2027-01-08T18:00:00.000Z' }],
+      recipeCopies: [STEAK],
+    }
+    await renderApp('Bookmarks', { stored })
+
+    await pressButton(/^Backyard Steak/)
+
+    expect(screen.getByText('You blocked this cook')).toBeOnTheScreen()
+  })
 })
 
 describe('My Submissions', () => {

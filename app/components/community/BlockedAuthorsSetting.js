@@ -16,7 +16,7 @@ export function BlockedAuthorsSetting() {
     <LabeledSection label='Blocked cooks'>
       <RowGroup>
         {blockedAuthors.map(author => (
-          <Byline key={author.authorId} name={author.authorName} detail='Recipes hidden' style={styles.row}>
+          <Byline key={author.authorId} name={author.authorName} detail='Hidden in Community' style={styles.row}>
             <TextButton
               label='Unblock'
               aria-label={`Unblock ${author.authorName}`}

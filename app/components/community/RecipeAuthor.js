@@ -10,13 +10,12 @@ import { Sheet } from '../core/Sheet'
 import { useCloseAndRun } from '../core/useCloseAndRun'
 import { Byline } from './Byline'
 
-function SafetySheet({ recipe, onClose }) {
+function ReportOrBlockSheet({ recipe, onClose }) {
   const navigation = useNavigation()
-  const { blockedAuthors, blockAuthor, unblockAuthor } = useBlockedAuthors()
+  const { isAuthorBlocked, blockAuthor, unblockAuthor } = useBlockedAuthors()
   const closeAndRun = useCloseAndRun(onClose)
-  const isBlocked = blockedAuthors.some(author => author.authorId === recipe.authorId)
 
-  function blockAndLeave() {
+  function handleBlock() {
     blockAuthor(recipe)
     navigation.goBack()
   }
@@ -30,7 +29,7 @@ function SafetySheet({ recipe, onClose }) {
           description='A moderator will take a look'
           onPress={() => closeAndRun(() => navigation.navigate('Report', { recipe }))}
         />
-        {isBlocked ? (
+        {isAuthorBlocked(recipe) ? (
           <Row
             icon='account-check-outline'
             label={`Unblock ${recipe.authorName}`}
@@ -40,9 +39,9 @@ function SafetySheet({ recipe, onClose }) {
           <Row
             icon='account-cancel-outline'
             label={`Block ${recipe.authorName}`}
-            description='Hides their recipes from Community on this phone'
+            description='Hides their recipes from Community. Any that you saved stay.'
             isDestructive
-            onPress={() => closeAndRun(blockAndLeave)}
+            onPress={() => closeAndRun(handleBlock)}
           />
         )}
       </RowGroup>
@@ -53,20 +52,21 @@ function SafetySheet({ recipe, onClose }) {
 /** The author of a published recipe, with report and block for everyone but that author. */
 export function RecipeAuthor({ recipe }) {
   const isOwnRecipe = useSession().profile?.userId === recipe.authorId
+  const { isAuthorBlocked } = useBlockedAuthors()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
 
   if (isOwnRecipe) {
     return <Byline name={recipe.authorName} detail='You shared this recipe' />
   }
   return (
-    <Byline name={recipe.authorName} detail='Shared this recipe'>
+    <Byline name={recipe.authorName} detail={isAuthorBlocked(recipe) ? 'You blocked this cook' : 'Shared this recipe'}>
       <IconButton
         icon='flag-outline'
         label='Report or block'
         color={colors.textSecondary}
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && <SafetySheet recipe={recipe} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && <ReportOrBlockSheet recipe={recipe} onClose={() => setIsSheetOpen(false)} />}
     </Byline>
   )
 }

@@ -9,6 +9,7 @@ function omitAuthor(authors, authorId) {
 export function useBlockedAuthors() {
   const [blockedAuthors, updateBlockedAuthors] = useCollection(blockedAuthorsCollection)
   const showToast = useToast()
+  const isAuthorBlocked = ({ authorId }) => blockedAuthors.some(author => author.authorId === authorId)
 
   async function unblockAuthor({ authorId, authorName }) {
     if (await updateBlockedAuthors(authors => omitAuthor(authors, authorId))) {
@@ -23,5 +24,5 @@ export function useBlockedAuthors() {
     }
   }
 
-  return { blockedAuthors, blockAuthor, unblockAuthor }
+  return { blockedAuthors, isAuthorBlocked, blockAuthor, unblockAuthor }
 }
