@@ -4,12 +4,13 @@ from collections.abc import Awaitable, Callable
 from typing import Literal
 
 from anyio import sleep
-from fastapi import APIRouter, FastAPI, Request, Response
+from fastapi import FastAPI, Request, Response
 from pydantic import Field, PositiveInt
 
 from braise.error_handlers import build_error_response
 from braise.errors import DatabaseUnavailableError, DomainError, InternalError, UnauthenticatedError
 from braise.schemas.base import CamelModel
+from dev.server.routing import create_dev_router
 
 ERRORS_BY_STATUS: dict[int, DomainError] = {
     401: UnauthenticatedError(),
@@ -17,7 +18,7 @@ ERRORS_BY_STATUS: dict[int, DomainError] = {
     503: DatabaseUnavailableError(),
 }
 
-router = APIRouter(prefix="/dev", tags=["dev"])
+router = create_dev_router()
 
 
 class Fault(CamelModel, extra="forbid"):

@@ -1,6 +1,6 @@
 """Sign-in without email."""
 
-from fastapi import APIRouter, Request
+from fastapi import Request
 
 from braise.dependencies import DatabaseDep, SettingsDep
 from braise.errors import NotFoundError
@@ -9,8 +9,9 @@ from braise.schemas.accounts import Email, Profile, SignInResult
 from braise.schemas.base import CamelModel
 from braise.services.profiles import find_profile
 from braise.services.sessions import start_session
+from dev.server.routing import create_dev_router
 
-router = APIRouter(prefix="/dev", tags=["dev"])
+router = create_dev_router()
 
 
 class ConsoleMailer:

@@ -11,9 +11,14 @@ from dev.server.samples import seed_samples
 @pytest.fixture
 def client():
     app = create_fake_app()
-    with TestClient(app) as test_client:
+    with TestClient(app, client=("127.0.0.1", 50000)) as test_client:
         yield test_client
     app.state.engine.dispose()
+
+
+@pytest.fixture
+def remote_client(client):
+    return TestClient(client.app, client=("192.0.2.1", 50000))
 
 
 def sign_in_client(client, email):
@@ -34,6 +39,21 @@ def test_created_moderator_signs_in_with_last_code(client):
     client.post("/dev/accounts", json={"email": "new@example.com", "role": "moderator"})
 
     assert sign_in_client(client, "new@example.com")["profile"]["role"] == "moderator"
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [
+        ("GET", "/dev/codes/new@example.com", None),
+        ("POST", "/dev/accounts", {"email": "new@example.com", "role": "moderator"}),
+        ("PUT", "/dev/fault", {"status": 500}),
+        ("DELETE", "/dev/fault", None),
+    ],
+)
+def test_dev_route_returns_404_to_remote_client(remote_client, method, path, body):
+    remote_client.post("/auth/code", json={"email": "new@example.com"}).raise_for_status()
+
+    assert remote_client.request(method, path, json=body).status_code == 404
 
 
 def test_samples_are_seeded_once(client):
