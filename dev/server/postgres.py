@@ -3,10 +3,9 @@ from pathlib import Path
 import psycopg
 from alembic import command
 from alembic.config import Config
-from psycopg.conninfo import conninfo_to_dict
 from psycopg.sql import SQL, Identifier
 
-from braise.database import CONNECT_TIMEOUT_SECONDS
+from braise.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
 
 DEFAULT_DATABASE_URL = "postgresql://localhost/braise_dev"
 ALEMBIC_CONFIG_PATH = Path(__file__).parents[2] / "server" / "alembic.ini"
@@ -28,7 +27,7 @@ def drop_database(database_url: str) -> None:
 
 
 def _get_database_name(database_url: str) -> str:
-    name = conninfo_to_dict(database_url).get("dbname")
+    name = parse_database_url(database_url).get("dbname")
     if not name:
         raise ValueError("the URL has no database name")
     return str(name)

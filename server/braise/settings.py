@@ -1,7 +1,9 @@
 from typing import Literal
 
-from pydantic import DirectoryPath, Field, PositiveFloat, PositiveInt, SecretStr
+from pydantic import DirectoryPath, Field, PositiveFloat, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from braise.database import parse_database_url
 
 
 class EnvironmentSettings(BaseSettings):
@@ -12,6 +14,12 @@ class EnvironmentSettings(BaseSettings):
 
 class DatabaseSettings(EnvironmentSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+
+    @field_validator("database_url")
+    @classmethod
+    def validate_url(cls, database_url: str) -> str:
+        parse_database_url(database_url)
+        return database_url
 
 
 class Settings(EnvironmentSettings):

@@ -1,6 +1,7 @@
 import pytest
 from pydantic import ValidationError
 
+from braise.database import parse_database_url
 from braise.main import create_production_app
 
 
@@ -26,3 +27,19 @@ def test_startup_names_invalid_variable_without_its_value(monkeypatch, name, val
         create_production_app()
 
     assert value not in str(exception_info.value)
+
+
+@pytest.mark.parametrize("password", ["hunter%two", "hunter/two", "hunter@two", "hunter two"])
+def test_startup_refuses_unencoded_password_without_printing_it(monkeypatch, password):
+    monkeypatch.setenv("DATABASE_URL", f"postgresql://cook:{password}@localhost/braise")
+
+    with pytest.raises(ValidationError, match=r"(?s)DATABASE_URL.*percent-encode") as exception_info:
+        create_production_app()
+
+    assert "hunter" not in str(exception_info.value)
+
+
+def test_database_url_is_percent_decoded():
+    parameters = parse_database_url("postgres://cook:p%40ss%20w%2Frd@%2Frun%2Fpostgresql/braise")
+
+    assert parameters == {"user": "cook", "password": "p@ss w/rd", "host": "/run/postgresql", "dbname": "braise"}

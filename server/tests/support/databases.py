@@ -1,12 +1,14 @@
 import os
 from contextlib import contextmanager
+from urllib.parse import quote, urlencode
 from uuid import uuid4
 
 import psycopg
 from alembic.config import Config
-from sqlalchemy import event, inspect, make_url, select, text, update
+from sqlalchemy import event, inspect, select, text, update
 from sqlmodel import SQLModel
 
+from braise.database import parse_database_url
 from tests.support.paths import SERVER_DIRECTORY
 
 # Only the server's address and credentials are used. The database that it names is never opened.
@@ -14,13 +16,14 @@ CLUSTER_URL = os.environ.get("DATABASE_URL", "postgresql://localhost")
 
 
 def build_unique_database_url():
-    return make_url(CLUSTER_URL).set(database=f"braise_test_{uuid4().hex}").render_as_string(hide_password=False)
+    parameters = parse_database_url(CLUSTER_URL) | {"dbname": f"braise_test_{uuid4().hex}"}
+    return f"postgresql://?{urlencode(parameters, quote_via=quote)}"
 
 
 @contextmanager
 def create_temporary_database():
     database_url = build_unique_database_url()
-    name = make_url(database_url).database
+    name = parse_database_url(database_url)["dbname"]
     with psycopg.connect(CLUSTER_URL, dbname="postgres", autocommit=True) as connection:
         connection.execute(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0")
         try:
