@@ -8,7 +8,8 @@ const MASS_UNITS = {
   ],
   us: [
     { id: 'oz', size: 28.349523125, minQuantity: 0 },
-    { id: 'lb', size: 453.59237, minQuantity: 1 },
+    // 450 g is 0.99 lb, and reads better as 1 lb than as 16 oz.
+    { id: 'lb', size: 453.59237, minQuantity: 0.99 },
   ],
 }
 const VOLUME_UNITS = {

@@ -6,7 +6,8 @@ const NUMBER = /\d+(?:[.,]\d+)?/g
 // One length, a range or a pair of sides: "2.5 cm", "2-3 cm", "33 × 23 cm".
 const LENGTHS = /(?<![\d.,/])(\d+(?:[.,]\d+)?(?:(?: ?[-–×x] ?| to | by )\d+(?:[.,]\d+)?){0,2}) ?(mm|cm)\b/g
 // Before a noun the unit is a modifier, "1-inch cubes"; otherwise it is "2 inches thick".
-const FOLLOWING_NOUN = /^ (?!(?:thick|wide|long|high|deep|apart|across|of|in|from|and)\b)\p{L}/u
+const FOLLOWING_NOUN =
+  /^ (?!(?:thick|wide|long|high|deep|apart|across|each|of|in|on|at|to|from|with|between|and|or)\b)\p{L}/u
 const LITERS = /(?<=\d) l\b/g
 
 /** Rounds as a cook measures: to an eighth of an inch below ½ inch, a quarter below 4 inches, and a whole inch above. */

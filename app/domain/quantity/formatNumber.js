@@ -20,7 +20,8 @@ export function roundQuantity(quantity) {
 
 /** @returns {string | null} For example "1½"; null unless quantity is below 10 and within 1% of such a fraction. */
 export function formatFraction(quantity) {
-  const wholePart = Math.floor(quantity)
+  // The tolerance lets 0.995 reach 1.
+  const wholePart = Math.floor(quantity * (1 + FRACTION_TOLERANCE))
   const getError = fraction => Math.abs(wholePart + fraction.value - quantity)
   const nearest = FRACTIONS.reduce((best, fraction) => (getError(fraction) < getError(best) ? fraction : best))
 

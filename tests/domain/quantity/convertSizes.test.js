@@ -6,6 +6,7 @@ test.each([
   ['Roll the dough 3 mm thick.', 'Roll the dough ⅛ inch thick.'],
   ['a loaf 12 cm wide', 'a loaf 5 inches wide'],
   ['2-3 cm pieces', '¾-1¼-inch pieces'],
+  ['leave 5 cm on each side', 'leave 2 inches on each side'],
   ['20 cm', '8 inches'],
   ['1/2 cm slices', '1/2 cm slices'],
 ])('in US units, "%s" reads "%s"', (text, expectedText) => {
