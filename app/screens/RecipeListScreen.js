@@ -12,29 +12,25 @@ import * as spacing from '../style/spacing'
 
 const COLUMN_COUNT = 2
 
-function getTitle({ criteria, isInCategory, activeFilters }, tag) {
+function getTitle({ criteria, isInCategory, filterChips }, tag) {
   if (criteria.query !== '') {
     return `“${criteria.query}”`
   }
   if (isInCategory) {
     return getCategoryTitle(tag)
   }
-  return activeFilters.length > 0 ? 'Recipes' : 'All recipes'
-}
-
-function renderCard({ item: recipe, index }) {
-  return (
-    <RecipeCard
-      recipe={recipe}
-      style={[styles.card, index % COLUMN_COUNT === 0 ? styles.leftCard : styles.rightCard]}
-    />
-  )
+  return filterChips.length > 0 ? 'Recipes' : 'All recipes'
 }
 
 /** Route params: `{ tagId }` for a category, `{ query }` for a search, or neither for all recipes. */
 export function RecipeListScreen({ route }) {
   const tag = useCatalog().tagsById.get(route.params.tagId)
   const search = useSearch({ initialQuery: route.params.query, category: tag && { facet: tag.group, value: tag.id } })
+
+  function renderCard({ item: recipe, index }) {
+    const style = index % COLUMN_COUNT === 0 ? styles.leftCard : styles.rightCard
+    return <RecipeCard recipe={recipe} filters={search.result.filters} style={style} />
+  }
 
   return (
     <Screen>
@@ -47,7 +43,6 @@ export function RecipeListScreen({ route }) {
 
 const styles = StyleSheet.create({
   refineButton: { marginRight: -spacing.sm },
-  card: { paddingBottom: spacing.gutter },
-  leftCard: { marginRight: spacing.md / 2 },
-  rightCard: { marginLeft: spacing.md / 2 },
+  leftCard: { marginRight: spacing.md / 2, paddingBottom: spacing.gutter },
+  rightCard: { marginLeft: spacing.md / 2, paddingBottom: spacing.gutter },
 })

@@ -10,7 +10,7 @@ import { useSearch } from '../hooks/search/useSearch'
 export function SearchScreen() {
   const search = useSearch()
   const { saveRecentSearch } = useRecentSearches()
-  const hasCriteria = search.criteria.query.trim() !== '' || search.activeFilters.length > 0
+  const hasCriteria = search.criteria.query.trim() !== '' || search.filterChips.length > 0
   const Body = hasCriteria ? SearchResults : StartingPoints
 
   function handleSubmit(changes) {

@@ -32,7 +32,7 @@ test('Search results', async ({ page }) => {
   await pressButton(page, 'Clear search')
   await field.fill('briskit')
   await captureScreen(page, 'search-typo')
-  await field.fill('steak without nightshades')
+  await field.fill('asian steak without nightshades')
   await field.press('Enter')
   await captureScreen(page, 'search-unknown-negation')
   await pressButton(page, 'Clear search')

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native'
+import { screen, userEvent } from '@testing-library/react-native'
 import { exclusionsCollection } from '../../app/store/collections/exclusions'
 import { pressButton, pressControl } from '../support/actions'
 import { bundledCatalog } from '../support/catalog'
@@ -21,7 +21,7 @@ const curry = buildRecipe({
 const larb = buildRecipe({
   id: 'larb',
   name: 'Larb',
-  tasteTags: ['spicy'],
+  tasteTags: ['sour', 'spicy'],
   courseTags: ['salad'],
   timeMin: 25,
   ingredients: buildRows('ground-beef', 'scallion'),
@@ -38,17 +38,38 @@ function getListedNames() {
   return screen.queryAllByText(/^(Curry|Larb|Satay)$/).map(element => element.props.children)
 }
 
+function changeQuery(query) {
+  return userEvent.paste(screen.getByLabelText('Search query'), query)
+}
+
 function submitQuery(query) {
   return userEvent.type(screen.getByLabelText('Search query'), query, { submitEditing: true })
 }
 
 describe('Search', () => {
-  test('lists matches after a pause in typing', async () => {
+  test('answers a lone keystroke without waiting for the debounce', async () => {
     await renderApp('Search', { catalog })
 
-    fireEvent.changeText(screen.getByLabelText('Search query'), 'lar')
+    await changeQuery('l')
+
+    expect(screen.getByText('Larb')).toBeOnTheScreen()
+  })
+
+  test('answers the last keystroke of a burst', async () => {
+    await renderApp('Search', { catalog })
+
+    await changeQuery('x')
+    await changeQuery('l')
 
     expect(await screen.findByText('Larb')).toBeOnTheScreen()
+  })
+
+  test('shows the taste that a result was filtered by', async () => {
+    await renderApp('Search', { catalog })
+
+    await changeQuery('spicy larb')
+
+    expect(screen.getByRole('button', { name: /Larb/ })).toHaveTextContent(/Spicy/)
   })
 
   test('says which ingredient matched', async () => {
@@ -62,7 +83,7 @@ describe('Search', () => {
 
   test('completes the query with a suggested ingredient', async () => {
     await renderApp('Search', { catalog })
-    fireEvent.changeText(screen.getByLabelText('Search query'), 'sirl')
+    await changeQuery('sirl')
 
     await userEvent.press(await screen.findByRole('button', { name: 'Search for sirloin steak' }))
 
@@ -76,6 +97,15 @@ describe('Search', () => {
     await pressButton('Remove Up to 30 min')
 
     expect(getListedNames().sort()).toEqual(['Curry', 'Larb'])
+  })
+
+  test('removing the chip of a region removes all its cuisines', async () => {
+    await renderApp('Search', { catalog })
+    await submitQuery('sweet european')
+
+    await pressButton('Remove European')
+
+    expect(getListedNames()).toEqual(['Satay'])
   })
 
   test('warns that an unknown negated word left nothing out', async () => {
@@ -108,7 +138,7 @@ describe('Search', () => {
   test('says that a pasted page of text is too long', async () => {
     await renderApp('Search', { catalog })
 
-    fireEvent.changeText(screen.getByLabelText('Search query'), 'beef '.repeat(2000))
+    await changeQuery('beef '.repeat(2000))
 
     expect(await screen.findByText('That’s too long to search')).toBeOnTheScreen()
   })
@@ -179,6 +209,15 @@ describe('Recipe List', () => {
     await renderApp('RecipeList', { catalog, params })
 
     expect(getListedNames()).toEqual(expectedNames)
+  })
+
+  test.each([
+    [{ tagId: 'salad' }, '1 recipe. Sort: A to Z'],
+    [{ query: 'larb' }, '1 recipe. Sort: Best match'],
+  ])('opened with %j reads "%s"', async (params, name) => {
+    await renderApp('RecipeList', { catalog, params })
+
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen()
   })
 
   test('says how many recipes are hidden', async () => {

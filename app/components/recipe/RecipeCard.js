@@ -9,7 +9,7 @@ import { CatalogPhoto } from './CatalogPhoto'
 import { RecipeSummary } from './RecipeSummary'
 
 /** A recipe with its photo on top, for a grid or a carousel. */
-export const RecipeCard = memo(function RecipeCard({ recipe, style }) {
+export const RecipeCard = memo(function RecipeCard({ recipe, filters, style }) {
   const showRecipe = useShowRecipe()
 
   return (
@@ -22,7 +22,7 @@ export const RecipeCard = memo(function RecipeCard({ recipe, style }) {
       <Text variant='heading' numberOfLines={2}>
         {recipe.name}
       </Text>
-      <RecipeSummary recipe={recipe} isCompact />
+      <RecipeSummary recipe={recipe} filters={filters} isCompact />
     </Touchable>
   )
 })

@@ -6,10 +6,22 @@ import * as spacing from '../../style/spacing'
 import { Tag } from '../core/Tag'
 import { Text } from '../core/Text'
 
-/** The time, kcal and category tags under a recipe's name. isCompact leaves the course out. */
-export function RecipeSummary({ recipe, isCompact }) {
+function chooseTagId(tagIds, selectedIds = []) {
+  return tagIds.find(tagId => selectedIds.includes(tagId)) ?? tagIds[0]
+}
+
+/**
+ * The time, kcal and one tag of each category, under a recipe's name.
+ *
+ * @param {object} props
+ * @param {import('../../domain/search/filters').Filters} [props.filters] A tag that these select is shown in preference.
+ * @param {boolean} [props.isCompact] Leaves the course out.
+ */
+export function RecipeSummary({ recipe, filters = {}, isCompact }) {
   const catalog = useCatalog()
-  const [taste, course, method] = [recipe.tasteTags[0], recipe.courseTags[0], recipe.methodTags[0]]
+  const taste = chooseTagId(recipe.tasteTags, filters.taste)
+  const course = chooseTagId(recipe.courseTags, filters.course)
+  const method = chooseTagId(recipe.methodTags, filters.method)
   const tagNames = getTagNames(isCompact ? [taste, method] : [taste, course, method], catalog)
 
   return (

@@ -4,8 +4,10 @@ import { formatCount } from '../../domain/text'
 import { useExclusions } from '../../hooks/search/useExclusions'
 import { useRelaxations } from '../../hooks/search/useRelaxations'
 import * as colors from '../../style/colors'
+import * as radii from '../../style/radii'
 import * as spacing from '../../style/spacing'
 import { EmptyState } from '../core/EmptyState'
+import { Icon } from '../core/Icon'
 import { Row } from '../core/Row'
 import { RowGroup } from '../core/RowGroup'
 import { Text } from '../core/Text'
@@ -22,23 +24,30 @@ const ALL_HIDDEN_STATE = {
   message: 'Each has several things that you excluded.',
 }
 
-/** Has no illustration, so that the first changes show above the keyboard and on a small phone. */
-function RelaxationList({ title, relaxations, onSubmit }) {
+/** Shorter than an EmptyState, so that the first changes show above the keyboard and on a small phone. */
+function RelaxationList({ icon, title, relaxations, onSubmit }) {
   const { removeExclusion } = useExclusions()
 
   return (
     <View style={styles.relaxations}>
-      <Text variant='title' role='heading' isCentered>
-        {title}
-      </Text>
-      <Text color={colors.textSecondary} isCentered style={styles.message}>
-        One change brings recipes back.
-      </Text>
+      <View style={styles.summary}>
+        <View style={styles.iconDisc}>
+          <Icon name={icon} size={28} color={colors.accentStrong} />
+        </View>
+        <View style={styles.text}>
+          <Text variant='title' role='heading'>
+            {title}
+          </Text>
+          <Text variant='caption' color={colors.textSecondary}>
+            One change brings recipes back.
+          </Text>
+        </View>
+      </View>
       <RowGroup>
         {relaxations.map(({ label, recipeCount, changes, removedExclusion }, index) => (
           <Row
             key={index}
-            icon={removedExclusion ? 'eye-outline' : 'magnify'}
+            icon={removedExclusion ? 'eye-outline' : 'tune-variant'}
             label={label}
             description={formatCount(recipeCount, 'recipe')}
             onPress={() => (removedExclusion ? removeExclusion(removedExclusion) : onSubmit(changes))}
@@ -61,8 +70,8 @@ export function NoResults({ search }) {
   }
 
   if (relaxations.length > 0) {
-    const { title } = isAllHidden ? ALL_HIDDEN_STATE : NO_MATCH_STATE
-    return <RelaxationList title={title} relaxations={relaxations} onSubmit={handleSubmit} />
+    const { icon, title } = isAllHidden ? ALL_HIDDEN_STATE : NO_MATCH_STATE
+    return <RelaxationList icon={icon} title={title} relaxations={relaxations} onSubmit={handleSubmit} />
   }
   if (isAllHidden) {
     const editAction = { label: 'Edit exclusions', onPress: () => search.openRefineSheet('exclusions') }
@@ -75,6 +84,8 @@ export function NoResults({ search }) {
 }
 
 const styles = StyleSheet.create({
-  relaxations: { gap: spacing.xs, paddingTop: spacing.md },
-  message: { marginBottom: spacing.md },
+  relaxations: { gap: spacing.gutter, paddingTop: spacing.sm },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  iconDisc: { padding: spacing.md, borderRadius: radii.round, backgroundColor: colors.accentTint },
+  text: { flex: 1 },
 })

@@ -3,7 +3,7 @@ import { IconButton } from '../core/IconButton'
 
 /** @param {{ search: import('../../hooks/search/useSearch').Search }} props Also takes the props of IconButton. */
 export function RefineButton({ search, ...buttonProps }) {
-  const filterCount = search.activeFilters.length
+  const filterCount = search.filterChips.length
 
   return (
     <IconButton

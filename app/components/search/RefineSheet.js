@@ -17,12 +17,12 @@ function formatTabLabel(title, count) {
  * @param {{ search: import('../../hooks/search/useSearch').Search }} props
  */
 export function RefineSheet({ search }) {
-  const { criteria, result, activeFilters, refineTab, closeRefineSheet } = search
+  const { criteria, result, filterChips, refineTab, closeRefineSheet } = search
   const { exclusions } = useExclusions()
   const isFiltersTab = refineTab === 'filters'
-  const canReset = isFiltersTab && activeFilters.length > 0
+  const canReset = isFiltersTab && filterChips.length > 0
   const tabs = [
-    { value: 'filters', label: formatTabLabel('Filters', activeFilters.length) },
+    { value: 'filters', label: formatTabLabel('Filters', filterChips.length) },
     { value: 'exclusions', label: formatTabLabel('Exclude', exclusions.length) },
   ]
 

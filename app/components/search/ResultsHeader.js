@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { getCorrectedQuery } from '../../domain/search/describeResult'
-import { getFilterLabel, removeFilter } from '../../domain/search/filters'
-import { useCatalog } from '../../hooks/useCatalog'
+import { removeFilters } from '../../domain/search/filters'
 import * as colors from '../../style/colors'
 import * as spacing from '../../style/spacing'
 import { ChipGroup, RemovableChip } from '../core/Chip'
@@ -11,15 +10,13 @@ import { SearchToolbar } from './SearchToolbar'
 import { SortButton } from './SortButton'
 
 function FilterChips({ search }) {
-  const catalog = useCatalog()
-
   return (
     <ChipGroup style={styles.spaced}>
-      {search.activeFilters.map(filter => (
+      {search.filterChips.map(({ label, filters }) => (
         <RemovableChip
-          key={`${filter.facet}:${filter.value}`}
-          label={getFilterLabel(filter, catalog)}
-          onRemove={() => search.changeCriteria({ filters: removeFilter(search.criteria.filters, filter) })}
+          key={label}
+          label={label}
+          onRemove={() => search.changeCriteria({ filters: removeFilters(search.criteria.filters, filters) })}
         />
       ))}
     </ChipGroup>
@@ -34,7 +31,7 @@ export function ResultsHeader({ search, children }) {
   return (
     <View style={styles.header}>
       {children}
-      {search.activeFilters.length > 0 && <FilterChips search={search} />}
+      {search.filterChips.length > 0 && <FilterChips search={search} />}
       {result.unknownNegations.map(text => (
         <Notice key={text} tone='warning' icon='alert-outline' style={styles.spaced}>
           We don’t know “{text}”, so no recipe was left out for it. Try the name of an ingredient.
@@ -44,6 +41,7 @@ export function ResultsHeader({ search, children }) {
         <SortButton
           recipeCount={result.recipes.length}
           sortOrder={criteria.sortOrder}
+          hasTerms={result.termMatches.length > 0}
           onChange={sortOrder => search.changeCriteria({ sortOrder })}
         />
       </SearchToolbar>

@@ -17,12 +17,17 @@ const SORT_OPTIONS = {
   fewestKcal: { label: 'Fewest kcal', icon: 'feather' },
   mostProtein: { label: 'Most protein', icon: 'arm-flex-outline' },
 }
+const SORT_OPTIONS_WITHOUT_TERMS = {
+  ...SORT_OPTIONS,
+  bestMatch: { label: 'A to Z', icon: 'sort-alphabetical-variant' },
+}
 
 /** The number of results above their sort order. Pressing it opens the choice of order. */
-export function SortButton({ recipeCount, sortOrder, onChange }) {
+export function SortButton({ recipeCount, sortOrder, hasTerms, onChange }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const countLabel = formatCount(recipeCount, 'recipe')
-  const orderLabel = SORT_OPTIONS[sortOrder].label
+  const sortOptions = hasTerms ? SORT_OPTIONS : SORT_OPTIONS_WITHOUT_TERMS
+  const orderLabel = sortOptions[sortOrder].label
 
   function handleSelect(selectedOrder) {
     onChange(selectedOrder)
@@ -52,7 +57,7 @@ export function SortButton({ recipeCount, sortOrder, onChange }) {
       {isSheetOpen && (
         <Sheet title='Sort by' onClose={() => setIsSheetOpen(false)}>
           <RowGroup>
-            {Object.entries(SORT_OPTIONS).map(([order, option]) => (
+            {Object.entries(sortOptions).map(([order, option]) => (
               <Row
                 key={order}
                 role='radio'

@@ -1,6 +1,5 @@
 import { createFilterPredicate } from './facets'
-import { findFoodNames, isWholeName, matchNames } from './matchNames'
-import { MatchQuality } from './matchWord'
+import { findFoodNames, hasSameLastWord, isWholeName, matchNames } from './matchNames'
 import { tokenizeQuery } from './query/tokenizeQuery'
 
 /**
@@ -19,8 +18,8 @@ function findNegatedNames(searchIndex, text) {
     return wholeNames
   }
 
-  const endsWithText = ({ words }) => tokens.at(-1).qualityByWord.get(words.at(-1)) > MatchQuality.PREFIX
-  const kindNames = [...wholeNames, ...names.filter(name => name.ingredient && !name.isAlias && endsWithText(name))]
+  const isOfKind = name => name.ingredient && !name.isAlias && hasSameLastWord(name, tokens)
+  const kindNames = [...wholeNames, ...names.filter(isOfKind)]
   // The closest spelling decides, so "peppers" means bell peppers and not black pepper.
   const bestQuality = Math.max(...kindNames.map(name => qualityByName.get(name)))
   const closestNames = kindNames.filter(name => qualityByName.get(name) === bestQuality)

@@ -39,6 +39,23 @@ export function isWholeName(name, tokens, quality) {
   return name.words.length === tokens.length && quality !== MatchQuality.PREFIX
 }
 
+/** @returns {boolean} Whether the last of tokens spells the last word of name, as "noodles" does in "egg noodles". */
+export function hasSameLastWord({ words }, tokens) {
+  return tokens.at(-1).qualityByWord.get(words.at(-1)) > MatchQuality.PREFIX
+}
+
+/** @returns {boolean} Whether every word of name is among the tokens of segments. */
+export function isFullyTyped({ words }, segments) {
+  const tokens = segments.flatMap(segment => segment.tokens)
+  return words.every(word => tokens.some(token => token.qualityByWord.has(word)))
+}
+
+/** @returns {Name[]} The recipe names and aliases that hold every token as a whole word. */
+export function findRecipeNames({ recipeNamesByWord }, tokens) {
+  const qualityByName = matchNames(recipeNamesByWord, tokens)
+  return [...qualityByName.keys()].filter(name => qualityByName.get(name) !== MatchQuality.PREFIX)
+}
+
 /** @returns {Name[]} The ingredient and allergen names that hold every token. */
 export function findFoodNames({ vocabularyByWord }, tokens) {
   return [...matchNames(vocabularyByWord, tokens).keys()].filter(name => name.ingredient || name.allergenId)

@@ -1,4 +1,4 @@
-import { hasFilter, listFilters, removeFilter } from './filters'
+import { hasFilter, listFilters, removeFilters } from './filters'
 import { movePhrasesToFilters } from './query/parseQuery'
 
 /**
@@ -38,5 +38,5 @@ export function submitQuery(form, searchIndex) {
 
 /** Ends the search: drops its text and the filters that its phrases added. Filters chosen in the sheet stay. */
 export function clearQuery(form) {
-  return changeCriteria(form, { query: '', filters: form.phraseFilters.reduce(removeFilter, form.criteria.filters) })
+  return changeCriteria(form, { query: '', filters: removeFilters(form.criteria.filters, form.phraseFilters) })
 }

@@ -16,6 +16,7 @@ import { sortRecipes } from './sortRecipes'
  *
  * @typedef {object} SearchResult
  * @property {import('../catalog').Recipe[]} recipes Empty when isQueryTooLong(query).
+ * @property {import('./filters').Filters} filters The filters of the criteria and of the query's phrases, but for 'without'.
  * @property {import('./facets').FacetCounts} facetCounts
  * @property {number} hiddenCount How many more recipes the search would return without exclusions.
  * @property {string[]} unknownNegations Negated words that name nothing in the catalog.
@@ -47,6 +48,7 @@ export function searchRecipes(searchIndex, criteria = {}) {
 
   return {
     recipes: sortRecipes(recipes, sortOrder, termMatches),
+    filters: facetFilters,
     facetCounts,
     hiddenCount: countMatchingRecipes(hiddenCandidates, facetFilters),
     unknownNegations,

@@ -1,5 +1,6 @@
 import { getExclusionName } from '../exclusions/describeExclusions'
-import { getFilterLabel, listFilters, removeFilter } from './filters'
+import { removeFilters } from './filters'
+import { listFilterChips } from './listFilterChips'
 import { movePhrasesToFilters, parseQuery } from './query/parseQuery'
 import { joinTokens } from './query/tokenizeQuery'
 import { searchRecipes } from './searchRecipes'
@@ -23,13 +24,14 @@ function formatTerms(terms) {
 
 function listSingleChanges(catalog, { query, searchMode, filters, exclusions }, terms) {
   const otherMode = searchMode === 'ingredient' ? 'recipe' : 'ingredient'
-  const hasOtherCriteria = terms.length > 1 || listFilters(filters).length > 0
+  const filterChips = listFilterChips(filters, catalog)
+  const hasOtherCriteria = terms.length > 1 || filterChips.length > 0
   const removableTerms = hasOtherCriteria && terms.length <= MAX_TERM_COUNT ? terms : []
 
   return [
-    ...listFilters(filters).map(filter => ({
-      label: `Remove “${getFilterLabel(filter, catalog)}”`,
-      changes: { query, filters: removeFilter(filters, filter) },
+    ...filterChips.map(chip => ({
+      label: `Remove “${chip.label}”`,
+      changes: { query, filters: removeFilters(filters, chip.filters) },
     })),
     { label: `Search by ${otherMode}`, changes: { searchMode: otherMode } },
     ...exclusions.map(exclusion => ({

@@ -1,6 +1,7 @@
 import debounce from 'lodash.debounce'
 import { useEffect, useMemo, useState } from 'react'
-import { addFilters, isOnlyValue, listFilters, removeFilter } from '../../domain/search/filters'
+import { addFilters, isOnlyValue, removeFilters } from '../../domain/search/filters'
+import { listFilterChips } from '../../domain/search/listFilterChips'
 import { applyText, changeCriteria, clearQuery, createSearchForm, submitQuery } from '../../domain/search/searchForm'
 import { useRecipeSearch } from './useRecipeSearch'
 import { useSearchIndex } from './useSearchIndex'
@@ -25,7 +26,8 @@ export function useSearch({ initialQuery = '', category } = {}) {
   const [refineTab, setRefineTab] = useState(null)
   const result = useRecipeSearch(form.criteria)
 
-  const scheduleSearch = useMemo(() => debounce(() => setForm(applyText), DEBOUNCE_DELAY_MS), [])
+  // The leading edge answers a lone keystroke at once; the rest of a burst waits for its end.
+  const scheduleSearch = useMemo(() => debounce(() => setForm(applyText), DEBOUNCE_DELAY_MS, { leading: true }), [])
   useEffect(() => scheduleSearch.cancel, [scheduleSearch])
 
   const { filters } = form.criteria
@@ -51,8 +53,7 @@ export function useSearch({ initialQuery = '', category } = {}) {
     ...form,
     result,
     isInCategory,
-    /** The filters to show as chips. */
-    activeFilters: listFilters(isInCategory ? removeFilter(filters, category) : filters),
+    filterChips: listFilterChips(isInCategory ? removeFilters(filters, [category]) : filters, searchIndex.catalog),
     /** @type {'filters' | 'exclusions' | null} Null while the sheet is closed. */
     refineTab,
     changeText,

@@ -74,6 +74,12 @@ test.each([
   expect(searchIds({ sortOrder })).toEqual(expectedIds)
 })
 
+test('sorts by name when the query has no term', () => {
+  const recipes = ['Satay', 'Curry'].map(name => buildRecipe({ name }))
+
+  expect(searchRecipes(buildSearchIndex(recipes)).recipes).toMatchObject([{ name: 'Curry' }, { name: 'Satay' }])
+})
+
 test.each([
   ['adds a value', { taste: ['spicy'] }, { facet: 'taste', value: 'sour' }, { taste: ['spicy', 'sour'] }],
   ['removes a selected value', { taste: ['spicy'] }, { facet: 'taste', value: 'spicy' }, { taste: [] }],

@@ -1,12 +1,12 @@
 import { searchRecipes } from '../../../app/domain'
-import { getFilterLabel, listFilters } from '../../../app/domain/search/filters'
+import { listFilterChips } from '../../../app/domain/search/listFilterChips'
 import { movePhrasesToFilters } from '../../../app/domain/search/query/parseQuery'
 import { catalog } from '../../support/catalog'
 import { excludeIngredient, excludeTag, searchIndex, searchRecipeIds } from '../../support/search'
 
 function submitText(text) {
   const { query, filters } = movePhrasesToFilters(searchIndex, { query: text, filters: {} })
-  return { query, chipLabels: listFilters(filters).map(filter => getFilterLabel(filter, catalog)) }
+  return { query, chipLabels: listFilterChips(filters, catalog).map(chip => chip.label) }
 }
 
 test.each([
@@ -14,7 +14,10 @@ test.each([
   ['gluten free', ['Gluten-free'], ''],
   ['glutenfree soups', ['Gluten-free', 'Soup'], ''],
   ['vegitarian', ['Vegetarian'], ''],
-  ['mexican food', ['Mexican', 'Tex-Mex'], ''],
+  ['mexican food', ['Mexican'], ''],
+  ['asian noodles', ['Asian'], 'noodles'],
+  ['thai or korean', ['Thai', 'Korean'], ''],
+  ['chineese', ['Chinese'], ''],
   ['grill', ['Grill'], ''],
   ['barley in the slow cooker', ['Slow cooker'], 'barley'],
   ['quick steak and eggs', ['Up to 30 min'], 'steak and eggs'],
@@ -39,10 +42,15 @@ test.each([
   ['steak w/o butter', ['No butter'], 'steak'],
   ['rice no chili', ['No chili'], 'rice'],
   ['no chili beef', ['No chili'], 'beef'],
-  ['not too spicy beef', ['Not spicy'], 'beef'],
   ['i don’t like mushrooms', ['No mushrooms'], ''],
   ['no onions, garlic or sour cream', ['No onions', 'No garlic', 'No sour cream'], ''],
   ['beef without onion garlic', ['No onion', 'No garlic'], 'beef'],
+  ['no onion garlic', ['No onion', 'No garlic'], ''],
+  ['no nuts garlik peppers', ['No nuts', 'No garlic', 'No peppers'], ''],
+  ['no onion burger', ['No onion'], 'burger'],
+  ['no sugar mango sticky rice', ['No sugar'], 'mango sticky rice'],
+  ['-chili rice', ['No chili'], 'rice'],
+  ['beef not too spicy noodles', ['Not spicy'], 'beef noodles'],
   ['no onion with rice', ['No onion'], 'rice'],
   ['no chili and gluten free', ['No chili', 'Gluten-free'], ''],
   ['without any fresh chili', ['No chili'], ''],
@@ -53,6 +61,10 @@ test.each([
   ['allergy to soy', ['No soy'], ''],
   ['egg-free breakfast', ['No egg', 'Breakfast'], ''],
   ['soy and dairy free', ['No soy', 'Dairy-free'], ''],
+  ['gluten dairy free', ['No gluten', 'Dairy-free'], ''],
+  ['onion and garlic free', ['No onion', 'No garlic'], ''],
+  ['pasta egg free', ['No egg'], 'pasta'],
+  ['steak and eggs gluten free', ['Gluten-free'], 'steak and eggs'],
   ['sesame allergy', ['No sesame'], ''],
   ['low sugar', ['No sugar'], ''],
   ['low fat', ['Up to 20 g fat'], ''],

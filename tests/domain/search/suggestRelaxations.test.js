@@ -36,6 +36,7 @@ test.each([
     { query: 'rendang', searchMode: 'ingredient' },
     [{ label: 'Search by recipe', recipeCount: 1 }],
   ],
+  ['a region as one filter', { query: 'asian' }, [{ label: 'Remove “Asian”', recipeCount: 3 }]],
   ['the word that matches nothing', { query: 'healthy curry' }, [{ label: 'Remove “healthy”', recipeCount: 1 }]],
   [
     'all filters when no single one is enough',

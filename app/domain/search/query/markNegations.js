@@ -1,8 +1,10 @@
-import { findFoodNames } from '../matchNames'
+import { getLineageIds } from '../../catalog'
+import { findFoodNames, findRecipeNames, hasSameLastWord, isFullyTyped } from '../matchNames'
 
 /** @typedef {import('./segmentQuery').Segment} Segment */
 
 const FOOD_ADJECTIVE = /^([a-z]+ed|fresh|raw|hot|sweet|ground|whole|frozen|green|black|white)$/
+const BEEF_ID = 'beef'
 
 function isContent(segment) {
   return segment?.role === 'term' || segment?.role === 'filter'
@@ -10,6 +12,23 @@ function isContent(segment) {
 
 function isFood(searchIndex, segment) {
   return segment?.role === 'term' && findFoodNames(searchIndex, segment.tokens).length > 0
+}
+
+function isNegatedFood({ role, filters }) {
+  return role === 'negated' && filters.length === 0
+}
+
+function isAllergenOrDiet({ names }) {
+  return names.some(name => name.allergenId || name.filter?.facet === 'diet')
+}
+
+/** Beside a negated food, beef or a dish is still the thing to find: "no chili steak", "no onion burger". */
+function isSearchSubject(searchIndex, { tokens, names, isComplete }, segments) {
+  const { ingredientsById } = searchIndex.catalog
+  const isBeef = ({ ingredient }) => ingredient && getLineageIds(ingredient.id, ingredientsById).includes(BEEF_ID)
+  const isIngredientName = isComplete || findFoodNames(searchIndex, tokens).some(name => hasSameLastWord(name, tokens))
+  const isDish = name => !isIngredientName || isFullyTyped(name, segments)
+  return names.some(isBeef) || findRecipeNames(searchIndex, tokens).some(isDish)
 }
 
 /** "Without fried onions" negates the onions, not frying. An unknown word counts as an adjective too. */
@@ -21,8 +40,13 @@ function isFoodAdjective(searchIndex, { tokens }, nextSegment) {
 
 /** Marks the list after a negation keyword: "without any onion, garlic or chili". */
 function markFollowingList(searchIndex, segments, keywordIndex) {
-  // "Beef no onion garlic" lists two things to leave out, whereas "no chili beef" ends with the thing to find.
   const followsTerm = segments.slice(0, keywordIndex).some(({ role }) => role === 'term')
+  const isMinus = segments[keywordIndex].tokens[0].word === 'minus'
+  // A list of foods needs no separators, as in "no onion garlic", but "-onion garlic" negates only the first.
+  const continuesList = index =>
+    !isMinus &&
+    isNegatedFood(segments[index - 1]) &&
+    (followsTerm || !isSearchSubject(searchIndex, segments[index], segments))
   let separator = 'negation'
 
   for (let index = keywordIndex + 1; index < segments.length; index++) {
@@ -31,7 +55,7 @@ function markFollowingList(searchIndex, segments, keywordIndex) {
       separator ??= 'conjunction'
     }
     const acceptsAnything = separator === 'negation' || separator === 'disjunction'
-    const acceptsFood = separator !== null || (followsTerm && segments[index - 1].role === 'negated')
+    const acceptsFood = separator !== null || continuesList(index)
 
     if (segment.role === 'conjunction' || segment.role === 'disjunction') {
       separator = segment.role
@@ -47,15 +71,18 @@ function markFollowingList(searchIndex, segments, keywordIndex) {
   }
 }
 
-/** Marks the food before a negation suffix, and the allergens listed before that: "gluten, soy and egg free". */
-function markPrecedingList(segments, suffixIndex) {
+/** Marks the list before a negation suffix: "onion and garlic free", "gluten dairy free". */
+function markPrecedingList(searchIndex, segments, suffixIndex) {
   for (let index = suffixIndex - 1; index >= 0; index--) {
     const segment = segments[index]
     const nextSegment = segments[index + 1]
-    const isListed = nextSegment.role === 'conjunction' || nextSegment.tokens[0].startsListItem
-    const isListedAllergen = isListed && segment.names.some(name => name.allergenId)
+    // Only an allergen is listed directly before another: "pasta egg free" looks for pasta.
+    const isListed =
+      isFood(searchIndex, segment) &&
+      !isSearchSubject(searchIndex, segment, segments) &&
+      (isAllergenOrDiet(segment) || !isAllergenOrDiet(nextSegment))
 
-    if (segment.role === 'term' && (nextSegment.role === 'negationSuffix' || isListedAllergen)) {
+    if (isListed || (segment.role === 'term' && nextSegment.role === 'negationSuffix')) {
       segment.role = 'negated'
     } else if (segment.role !== 'conjunction') {
       return
@@ -74,7 +101,7 @@ export function markNegations(searchIndex, segments) {
     if (role === 'negation') {
       markFollowingList(searchIndex, markedSegments, index)
     } else if (role === 'negationSuffix' || tokens.at(-1).word === 'free') {
-      markPrecedingList(markedSegments, index)
+      markPrecedingList(searchIndex, markedSegments, index)
     }
   })
   return markedSegments

@@ -1,7 +1,6 @@
 import { createFilterPredicate } from '../facets'
 import { addFilters } from '../filters'
-import { getTokenQuality, matchNames } from '../matchNames'
-import { MatchQuality } from '../matchWord'
+import { findRecipeNames, getTokenQuality, isFullyTyped } from '../matchNames'
 import { markNegations } from './markNegations'
 import { readPhrase } from './readPhrase'
 import { segmentQuery } from './segmentQuery'
@@ -15,17 +14,15 @@ const CONNECTING_ROLES = ['conjunction', 'disjunction', 'preposition', 'stopWord
  * A recipe name wins over a filter phrase when the query holds the whole name ("thai beef salad"), or when the filter
  * would drop a recipe that the words name ("roast" and Pot Roast, which is braised).
  */
-function isPartOfRecipeName({ recipeNamesByWord }, filterSegment, segments) {
-  const queryTokens = segments.flatMap(({ tokens }) => tokens)
+function isPartOfRecipeName(searchIndex, filterSegment, segments) {
   const termTokens = segments.filter(({ role }) => role === 'term').flatMap(({ tokens }) => tokens)
   const filterPredicates = filterSegment.filters.map(createFilterPredicate)
 
-  const isFullyTyped = ({ words }) => words.every(word => queryTokens.some(token => token.qualityByWord.has(word)))
   const isDroppedByFilter = ({ words, recipe }) =>
     termTokens.every(token => getTokenQuality(token, words)) && !filterPredicates.some(isMatch => isMatch(recipe))
 
-  return [...matchNames(recipeNamesByWord, filterSegment.tokens)].some(
-    ([name, quality]) => quality !== MatchQuality.PREFIX && (isFullyTyped(name) || isDroppedByFilter(name)),
+  return findRecipeNames(searchIndex, filterSegment.tokens).some(
+    name => isFullyTyped(name, segments) || isDroppedByFilter(name),
   )
 }
 

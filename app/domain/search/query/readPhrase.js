@@ -34,6 +34,11 @@ function matchLeadingTokens(name, tokens) {
   return qualities[0] === MatchQuality.INFLECTION ? null : { tokenCount: 1, quality: MatchQuality.PREFIX }
 }
 
+/** A whole name with a typo is closer than the start of a longer name: "garlik" is garlic, not garlic powder. */
+function getCloseness({ quality }) {
+  return quality === MatchQuality.PREFIX ? MatchQuality.TYPO / 2 : quality
+}
+
 /**
  * @param {import('../createSearchIndex').SearchIndex} searchIndex
  * @param {import('./tokenizeQuery').Token[]} tokens At least one token.
@@ -49,7 +54,7 @@ export function readPhrase({ vocabularyByWord }, tokens) {
       if (!match) {
         continue
       }
-      const comparison = match.tokenCount - phrase.tokenCount || match.quality - phrase.quality
+      const comparison = match.tokenCount - phrase.tokenCount || getCloseness(match) - getCloseness(phrase)
       if (comparison > 0) {
         phrase = { ...match, names: [name] }
       } else if (comparison === 0) {

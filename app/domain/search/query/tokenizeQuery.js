@@ -14,7 +14,7 @@ const MAX_QUERY_WORD_COUNT = 25
 
 const SHORTHAND_EXPANSIONS = [
   [/\bw\/o(ut)?\b/gi, 'without'],
-  [/(^|\s)-(?=\p{L})/gu, ' no '],
+  [/(^|\s)-(?=\p{L})/gu, ' minus '],
   [/[&+]/g, ' and '],
   [/<=?(?=\s*\d)/g, ' under '],
   [/>=?(?=\s*\d)/g, ' over '],
