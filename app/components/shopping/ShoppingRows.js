@@ -11,6 +11,9 @@ import { RowOptionsSheet } from './RowOptionsSheet'
 import { SectionHeading } from './SectionHeading'
 import { ShoppingRow } from './ShoppingRow'
 
+// Swipeable rows are slow to mount, so few are rendered ahead of the viewport.
+const DRAW_DISTANCE = 150
+
 function getItemType(item) {
   return item.type
 }
@@ -67,6 +70,7 @@ export function ShoppingRows({ grouping, sections, addedLineId }) {
       <List
         ref={listRef}
         data={items}
+        drawDistance={DRAW_DISTANCE}
         getItemType={getItemType}
         renderItem={renderItem}
         ItemSeparatorComponent={null}

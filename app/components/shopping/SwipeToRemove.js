@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef } from 'react'
+import { useCallback, useLayoutEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 import * as colors from '../../style/colors'
@@ -24,16 +24,22 @@ function renderBackdrop() {
 /** @param {{ itemId: string, onRemove: () => Promise<void> }} props itemId changes when the list recycles the row. */
 export function SwipeToRemove({ itemId, onRemove, children }) {
   const swipeableRef = useRef(null)
+  const onRemoveRef = useRef(onRemove)
+
+  useLayoutEffect(() => {
+    onRemoveRef.current = onRemove
+  })
 
   useLayoutEffect(() => {
     swipeableRef.current.reset()
   }, [itemId])
 
-  async function handleOpen() {
-    await onRemove()
+  // A new handler would make the swipeable rebuild its worklets and gestures each time the row is recycled.
+  const handleOpen = useCallback(async () => {
+    await onRemoveRef.current()
     // The row is still mounted after a failed write.
     swipeableRef.current?.close()
-  }
+  }, [])
 
   return (
     <ReanimatedSwipeable
