@@ -1,13 +1,24 @@
 - id: flour
   name: all-purpose flour
   pluralName: all-purpose flour
-  aliases: [flour, plain flour, wheat flour, white flour]
+  aliases: [flour, plain flour, wheat flour, white flour, AP flour]
   allergens: [gluten]
   ndbNumber: '20081'
   nutritionPer100g: { kcal: 364, proteinG: 10.33, fatG: 0.98, carbsG: 76.31, fiberG: 2.7, sodiumMg: 2 }
   gramsPerUnit: { cup: 125 }
   tips:
     - Flour is a raw food and can carry bacteria, so do not taste dough or batter before it is cooked.
+
+- id: self-rising-flour
+  name: self-rising flour
+  pluralName: self-rising flour
+  aliases: [self-raising flour]
+  componentIds: [flour, baking-powder]
+  ndbNumber: '20082'
+  nutritionPer100g: { kcal: 354, proteinG: 9.89, fatG: 0.97, carbsG: 74.22, fiberG: 2.7, sodiumMg: 1193 }
+  gramsPerUnit: { cup: 125 }
+  tips:
+    - Self-rising flour already contains baking powder, and American brands also add salt.
 
 - id: cornstarch
   name: cornstarch
@@ -52,6 +63,16 @@
   tips:
     - Baking soda has over 1,200 mg of sodium a teaspoon, so use just a little when tenderizing beef.
 
+- id: yeast
+  name: yeast
+  pluralName: yeast
+  aliases: [active dry yeast, instant yeast, dried yeast]
+  ndbNumber: '18375'
+  nutritionPer100g: { kcal: 325, proteinG: 40.44, fatG: 7.61, carbsG: 41.22, fiberG: 26.9, sodiumMg: 51 }
+  gramsPerUnit: { tsp: 4 }
+  tips:
+    - Yeast raises dough with almost no sodium. Keep an opened pack sealed in the fridge.
+
 - id: sugar
   name: sugar
   pluralName: sugar
@@ -95,6 +116,36 @@
   gramsPerUnit: { cup: 337 }
   tips:
     - Molasses has some iron and potassium, but it is still about three-quarters sugar.
+
+- id: dark-chocolate
+  name: dark chocolate
+  pluralName: dark chocolate
+  aliases: [bittersweet chocolate]
+  componentIds: [cocoa-powder, sugar]
+  allergens: [milk, soy]
+  ndbNumber: '19904'
+  nutritionPer100g: { kcal: 598, proteinG: 7.79, fatG: 42.63, carbsG: 45.9, fiberG: 10.9, sodiumMg: 20 }
+  tips:
+    - Dark chocolate often contains soy lecithin and some milk, so read the label.
+
+- id: cocoa-powder
+  name: cocoa powder
+  pluralName: cocoa powder
+  aliases: [unsweetened cocoa]
+  ndbNumber: '19165'
+  nutritionPer100g: { kcal: 228, proteinG: 19.6, fatG: 13.7, carbsG: 57.9, fiberG: 37, sodiumMg: 21 }
+  gramsPerUnit: { tbsp: 5.4 }
+  tips:
+    - A spoonful of unsweetened cocoa deepens a chili without adding sugar.
+
+- id: maple-syrup
+  name: maple syrup
+  pluralName: maple syrup
+  ndbNumber: '19353'
+  nutritionPer100g: { kcal: 260, proteinG: 0.04, fatG: 0.06, carbsG: 67.04, fiberG: 0, sodiumMg: 12 }
+  gramsPerUnit: { tbsp: 20 }
+  tips:
+    - Maple syrup counts as added sugar, at about 50 kcal a tablespoon.
 
 - id: vanilla-extract
   name: vanilla extract

@@ -35,6 +35,19 @@
   tips:
     - Chicken stock is very low in calories. Making your own is the surest way to control its salt.
 
+- id: bouillon-cube
+  name: bouillon cube
+  pluralName: bouillon cubes
+  aliases: [bouillon, stock cube, stock powder, Oxo cube]
+  componentIds: [stock]
+  allergens: [gluten, soy]
+  ndbNumber: '06076'
+  isApproximate: true
+  nutritionPer100g: { kcal: 170, proteinG: 17.3, fatG: 4, carbsG: 16.1, fiberG: 0, sodiumMg: 24000 }
+  gramsPerUnit: { whole: 3.6 }
+  tips:
+    - Bouillon cubes are mostly salt, and many contain wheat and soy. Taste the dish before you season it.
+
 - id: beef-bouillon-cube
   name: beef bouillon cube
   pluralName: beef bouillon cubes
@@ -59,6 +72,17 @@
   tips:
     - A chicken bouillon cube is more than half salt, so let it replace the salt in a dish. Check the label for wheat, soy and milk.
 
+- id: gravy-granules
+  name: gravy granules
+  pluralName: gravy granules
+  aliases: [gravy powder, gravy mix, Bisto]
+  componentIds: [stock]
+  allergens: [gluten, milk, soy]
+  ndbNumber: '06958'
+  nutritionPer100g: { kcal: 369, proteinG: 9.8, fatG: 9.48, carbsG: 61.1, fiberG: 4.3, sodiumMg: 5203 }
+  tips:
+    - Gravy granules are very salty and usually contain wheat and soy. Some also contain milk.
+
 - id: vegetable-stock
   name: vegetable stock
   pluralName: vegetable stock
@@ -81,6 +105,30 @@
   gramsPerUnit: { cup: 244 }
   tips:
     - Dashi gives deep savory flavor with little fat. Instant granules are much saltier than homemade.
+
+- id: cream-of-chicken-soup
+  name: cream of chicken soup
+  pluralName: cream of chicken soup
+  aliases: [cream of chicken, condensed chicken soup]
+  componentIds: [chicken-stock, flour, heavy-cream]
+  allergens: [soy]
+  ndbNumber: '06016'
+  nutritionPer100g: { kcal: 90, proteinG: 2.38, fatG: 5.77, carbsG: 7.16, fiberG: 0, sodiumMg: 702 }
+  gramsPerUnit: { cup: 252 }
+  tips:
+    - Condensed chicken soup is already well salted, so a casserole made with it rarely needs more.
+
+- id: cream-of-mushroom-soup
+  name: cream of mushroom soup
+  pluralName: cream of mushroom soup
+  aliases: [cream of mushroom, condensed mushroom soup]
+  componentIds: [mushroom, flour, heavy-cream]
+  allergens: [soy]
+  ndbNumber: '06043'
+  nutritionPer100g: { kcal: 79, proteinG: 1.35, fatG: 5.3, carbsG: 6.8, fiberG: 0.7, sodiumMg: 691 }
+  gramsPerUnit: { cup: 252 }
+  tips:
+    - Condensed mushroom soup is thickened with wheat flour and has about 700 mg of sodium per 100 g.
 
 - id: canned-tomatoes
   name: canned tomato
@@ -115,6 +163,18 @@
   gramsPerUnit: { tbsp: 16, cup: 264 }
   tips:
     - Tomato paste is a concentrated source of lycopene and potassium, at about 13 kcal a tablespoon.
+
+- id: sun-dried-tomato
+  name: sun-dried tomato
+  pluralName: sun-dried tomatoes
+  isPluralByMeasure: true
+  aliases: [sundried tomatoes]
+  componentIds: [tomato]
+  ndbNumber: '11955'
+  nutritionPer100g: { kcal: 258, proteinG: 14.11, fatG: 2.97, carbsG: 55.76, fiberG: 12.3, sodiumMg: 107 }
+  gramsPerUnit: { whole: 2, cup: 54 }
+  tips:
+    - Drying concentrates a tomato's flavor and its sugars, so a few pieces are enough.
 
 - id: coconut-milk
   name: coconut milk
@@ -160,6 +220,37 @@
   tips:
     - Canned black beans have about 7 g of fiber per 100 g. Rinsing them removes some of the sodium.
 
+- id: pinto-beans
+  name: pinto bean
+  pluralName: pinto beans
+  isPluralByMeasure: true
+  ndbNumber: '16146'
+  nutritionPer100g: { kcal: 114, proteinG: 6.99, fatG: 0.9, carbsG: 20.22, fiberG: 5.5, sodiumMg: 239 }
+  tips:
+    - Pinto beans stretch ground beef in a chili and add over 5 g of fiber per 100 g.
+
+- id: white-beans
+  name: white bean
+  pluralName: white beans
+  isPluralByMeasure: true
+  aliases: [cannellini beans, navy beans, haricot beans]
+  ndbNumber: '16051'
+  nutritionPer100g: { kcal: 114, proteinG: 7.26, fatG: 0.29, carbsG: 21.2, fiberG: 4.8, sodiumMg: 340 }
+  gramsPerUnit: { cup: 262 }
+  tips:
+    - Mashed white beans thicken a stew without flour or cream, and add protein and fiber.
+
+- id: butter-beans
+  name: butter bean
+  pluralName: butter beans
+  isPluralByMeasure: true
+  aliases: [lima beans]
+  ndbNumber: '16073'
+  nutritionPer100g: { kcal: 79, proteinG: 4.93, fatG: 0.17, carbsG: 14.91, fiberG: 4.8, sodiumMg: 336 }
+  gramsPerUnit: { cup: 241 }
+  tips:
+    - Despite their name, butter beans contain no dairy. They have almost 5 g of fiber per 100 g.
+
 - id: chickpeas
   name: chickpea
   pluralName: chickpeas
@@ -182,6 +273,17 @@
   tips:
     - Green olives have mostly unsaturated fat, but brining leaves them with over 1,500 mg of sodium per 100 g.
 
+- id: black-olive
+  name: black olive
+  pluralName: black olives
+  isPluralByMeasure: true
+  aliases: [ripe olives, Kalamata olives]
+  ndbNumber: '09193'
+  nutritionPer100g: { kcal: 115, proteinG: 0.84, fatG: 10.68, carbsG: 6.26, fiberG: 3.2, sodiumMg: 735 }
+  gramsPerUnit: { whole: 4.4, tbsp: 8.4 }
+  tips:
+    - Canned black olives have about half the sodium of green ones. Brine-cured kinds such as Kalamata are saltier.
+
 - id: capers
   name: caper
   pluralName: capers
@@ -192,6 +294,16 @@
   gramsPerUnit: { tbsp: 8.6 }
   tips:
     - A tablespoon of capers has about 200 mg of sodium. Rinse them and hold back on other salt.
+
+- id: water-chestnut
+  name: water chestnut
+  pluralName: water chestnuts
+  isPluralByMeasure: true
+  ndbNumber: '11590'
+  nutritionPer100g: { kcal: 50, proteinG: 0.88, fatG: 0.06, carbsG: 12.3, fiberG: 2.5, sodiumMg: 8 }
+  gramsPerUnit: { whole: 7, cup: 140 }
+  tips:
+    - The water chestnut is a vegetable, not a nut. It stays crisp in a stir-fry.
 
 - id: dill-pickle
   name: dill pickle

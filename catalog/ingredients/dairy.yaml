@@ -2,7 +2,7 @@
   name: egg
   pluralName: eggs
   isPluralByMeasure: true
-  aliases: [hen's egg, whole egg]
+  aliases: [hen's egg, whole egg, free-range egg]
   allergens: [egg]
   ndbNumber: '01123'
   nutritionPer100g: { kcal: 143, proteinG: 12.56, fatG: 9.51, carbsG: 0.72, fiberG: 0, sodiumMg: 142 }
@@ -45,6 +45,27 @@
   tips:
     - Milk is a good source of calcium and vitamin B12. Lower-fat kinds have just as much calcium as whole milk.
 
+- id: almond-milk
+  name: almond milk
+  pluralName: almond milk
+  componentIds: [almonds]
+  ndbNumber: '14091'
+  nutritionPer100g: { kcal: 15, proteinG: 0.59, fatG: 1.1, carbsG: 0.58, fiberG: 0, sodiumMg: 71 }
+  gramsPerUnit: { cup: 262 }
+  tips:
+    - Unsweetened almond milk is low in energy, but it has little protein.
+
+- id: soy-milk
+  name: soy milk
+  pluralName: soy milk
+  aliases: [soya milk, soymilk]
+  allergens: [soy]
+  ndbNumber: '16120'
+  nutritionPer100g: { kcal: 54, proteinG: 3.27, fatG: 1.75, carbsG: 6.28, fiberG: 0.6, sodiumMg: 51 }
+  gramsPerUnit: { cup: 243 }
+  tips:
+    - Soy milk has about as much protein as cow's milk. Choose an unsweetened one for savory dishes.
+
 - id: buttermilk
   name: buttermilk
   pluralName: buttermilk
@@ -67,6 +88,16 @@
   tips:
     - Butter is about 80% fat, most of it saturated. Cook in oil and finish with a small piece for the flavor.
 
+- id: margarine
+  name: margarine
+  pluralName: margarine
+  allergens: [milk, soy]
+  ndbNumber: '04610'
+  nutritionPer100g: { kcal: 717, proteinG: 0.16, fatG: 80.71, carbsG: 0.7, fiberG: 0, sodiumMg: 751 }
+  gramsPerUnit: { tbsp: 14, stick: 113 }
+  tips:
+    - Stick margarine has as much fat as butter, and often contains soy and milk solids.
+
 - id: ghee
   name: ghee
   pluralName: ghee
@@ -88,6 +119,17 @@
   gramsPerUnit: { tbsp: 15, cup: 238 }
   tips:
     - Heavy cream has about 50 kcal a tablespoon. Reduce a sauce first and you will need less of it.
+
+- id: half-and-half
+  name: half-and-half
+  pluralName: half-and-half
+  aliases: [half & half]
+  componentIds: [milk]
+  ndbNumber: '01049'
+  nutritionPer100g: { kcal: 123, proteinG: 3.13, fatG: 10.39, carbsG: 4.73, fiberG: 0, sodiumMg: 61 }
+  gramsPerUnit: { cup: 242 }
+  tips:
+    - Half-and-half has about a third of the fat of heavy cream. It can split if it boils.
 
 - id: sour-cream
   name: sour cream
@@ -145,6 +187,17 @@
   tips:
     - Cheddar is about one-third fat. Choose a sharp one and you can use less for the same flavor.
 
+- id: monterey-jack
+  name: Monterey Jack
+  pluralName: Monterey Jack
+  aliases: [Jack cheese]
+  parentId: cheese
+  ndbNumber: '01025'
+  nutritionPer100g: { kcal: 373, proteinG: 24.48, fatG: 30.28, carbsG: 0.68, fiberG: 0, sodiumMg: 600 }
+  gramsPerUnit: { cup: 113, slice: 28 }
+  tips:
+    - Monterey Jack melts smoothly, so a thin layer covers a burger or a quesadilla.
+
 - id: american-cheese
   name: American cheese
   pluralName: American cheese
@@ -167,6 +220,17 @@
   tips:
     - A slice of provolone gives about 7 g of protein and a useful amount of calcium, for around 100 kcal.
 
+- id: swiss-cheese
+  name: Swiss cheese
+  pluralName: Swiss cheese
+  aliases: [Emmental]
+  parentId: cheese
+  ndbNumber: '01040'
+  nutritionPer100g: { kcal: 393, proteinG: 26.96, fatG: 30.99, carbsG: 1.44, fiberG: 0, sodiumMg: 187 }
+  gramsPerUnit: { cup: 108 }
+  tips:
+    - Swiss cheese is one of the cheeses lowest in sodium, with under 200 mg per 100 g.
+
 - id: mozzarella
   name: mozzarella
   pluralName: mozzarella
@@ -178,10 +242,21 @@
   tips:
     - Mozzarella has about a third less fat than cheddar, and part-skim kinds have less again.
 
+- id: ricotta
+  name: ricotta
+  pluralName: ricotta
+  aliases: [ricotta cheese]
+  parentId: cheese
+  ndbNumber: '01036'
+  nutritionPer100g: { kcal: 174, proteinG: 11.26, fatG: 12.98, carbsG: 3.04, fiberG: 0, sodiumMg: 84 }
+  gramsPerUnit: { cup: 246 }
+  tips:
+    - Ricotta has less fat and sodium than hard cheeses. Use it within a few days of opening.
+
 - id: parmesan
   name: Parmesan
   pluralName: Parmesan
-  aliases: [Parmesan cheese, Parmigiano, Parmigiano-Reggiano, Grana Padano]
+  aliases: [Parmesan cheese, Parmigiano, Parmigiano-Reggiano, Grana Padano, parm]
   parentId: cheese
   ndbNumber: '01033'
   nutritionPer100g: { kcal: 392, proteinG: 35.75, fatG: 25.83, carbsG: 3.22, fiberG: 0, sodiumMg: 1376 }
@@ -210,6 +285,17 @@
   gramsPerUnit: { cup: 150 }
   tips:
     - Feta is stored in brine. A quick rinse washes off some of the salt.
+
+- id: blue-cheese
+  name: blue cheese
+  pluralName: blue cheese
+  aliases: [Stilton, Gorgonzola]
+  parentId: cheese
+  ndbNumber: '01004'
+  nutritionPer100g: { kcal: 353, proteinG: 21.4, fatG: 28.74, carbsG: 2.34, fiberG: 0, sodiumMg: 1146 }
+  gramsPerUnit: { cup: 135 }
+  tips:
+    - Blue cheese has over 1,100 mg of sodium per 100 g, so salt a steak lightly when serving them together.
 
 - id: cream-cheese
   name: cream cheese

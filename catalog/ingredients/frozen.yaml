@@ -9,6 +9,17 @@
   tips:
     - Frozen peas keep most of their vitamins, and have about 5 g of protein per 100 g.
 
+- id: edamame
+  name: edamame
+  pluralName: edamame
+  aliases: [edamame beans]
+  allergens: [soy]
+  ndbNumber: '11211'
+  nutritionPer100g: { kcal: 109, proteinG: 11.22, fatG: 4.73, carbsG: 7.61, fiberG: 4.8, sodiumMg: 6 }
+  gramsPerUnit: { cup: 118 }
+  tips:
+    - Edamame are young soybeans, with about 11 g of protein per 100 g.
+
 - id: corn
   name: corn
   pluralName: corn
@@ -41,6 +52,26 @@
   gramsPerUnit: { whole: 8, sheet: 8 }
   tips:
     - A dumpling wrapper has under 25 kcal and little fat. Yellow ones usually contain egg.
+
+- id: pie-crust
+  name: pie crust
+  pluralName: pie crusts
+  aliases: [shortcrust pastry, pie dough]
+  componentIds: [flour, butter, lard]
+  ndbNumber: '18948'
+  nutritionPer100g: { kcal: 445, proteinG: 2.97, fatG: 25.46, carbsG: 51.11, fiberG: 1.8, sodiumMg: 409 }
+  gramsPerUnit: { whole: 229 }
+  tips:
+    - Ready-made pie crust may be made with lard or butter, so read the label.
+
+- id: puff-pastry
+  name: puff pastry
+  pluralName: puff pastry
+  componentIds: [flour, butter]
+  ndbNumber: '18337'
+  nutritionPer100g: { kcal: 551, proteinG: 7.3, fatG: 38.1, carbsG: 45.1, fiberG: 1.5, sodiumMg: 249 }
+  tips:
+    - Puff pastry is over one-third fat. Using it only as a lid makes a lighter pie.
 
 - id: vanilla-ice-cream
   name: vanilla ice cream

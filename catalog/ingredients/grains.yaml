@@ -62,10 +62,21 @@
   tips:
     - A 75 g portion of dry spaghetti has about 280 kcal and 10 g of protein before any sauce.
 
+- id: fresh-pasta
+  name: fresh pasta
+  pluralName: fresh pasta
+  aliases: [homemade pasta, fresh spaghetti, fresh linguine, fresh penne]
+  parentId: pasta
+  componentIds: [egg]
+  ndbNumber: '20093'
+  nutritionPer100g: { kcal: 288, proteinG: 11.31, fatG: 2.3, carbsG: 54.73, fiberG: 0, sodiumMg: 26 }
+  tips:
+    - Fresh pasta is usually made with egg. It holds more water than dried pasta, so a portion weighs more.
+
 - id: tagliatelle
   name: tagliatelle
   pluralName: tagliatelle
-  aliases: [egg tagliatelle, fettuccine, pappardelle, egg pasta, fresh pasta]
+  aliases: [egg tagliatelle, fettuccine, pappardelle, egg pasta]
   parentId: pasta
   componentIds: [egg]
   ndbNumber: '20109'

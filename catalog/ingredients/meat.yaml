@@ -235,7 +235,7 @@
 - id: pork
   name: pork
   pluralName: pork
-  aliases: [pork shoulder, pork loin, pork chop]
+  aliases: [pork shoulder, pork loin, pork chop, pork steak]
   isMeatOrFish: true
   ndbNumber: '10187'
   nutritionPer100g: { kcal: 216, proteinG: 18.95, fatG: 14.95, carbsG: 0, fiberG: 0, sodiumMg: 55 }
@@ -266,7 +266,7 @@
 - id: ham
   name: ham
   pluralName: ham
-  aliases: [gammon, prosciutto, Parma ham]
+  aliases: [gammon, prosciutto, Parma ham, gammon steak]
   componentIds: [pork]
   ndbNumber: '07029'
   nutritionPer100g: { kcal: 163, proteinG: 16.6, fatG: 8.6, carbsG: 3.83, fiberG: 1.3, sodiumMg: 1143 }
@@ -311,7 +311,7 @@
 - id: lamb
   name: lamb
   pluralName: lamb
-  aliases: [mutton, ground lamb, lamb mince, minced lamb, lamb shoulder, leg of lamb, lamb shank]
+  aliases: [mutton, ground lamb, lamb mince, minced lamb, lamb shoulder, leg of lamb, lamb shank, lamb steak]
   isMeatOrFish: true
   ndbNumber: '17226'
   nutritionPer100g: { kcal: 243, proteinG: 17.54, fatG: 18.66, carbsG: 0, fiberG: 0, sodiumMg: 59 }
@@ -333,7 +333,7 @@
 - id: chicken
   name: chicken
   pluralName: chicken
-  aliases: [chicken thigh, chicken leg, chicken wing, ground chicken, chicken mince]
+  aliases: [chicken thigh, chicken leg, chicken wing, ground chicken, chicken mince, free-range chicken]
   isMeatOrFish: true
   ndbNumber: '05006'
   nutritionPer100g: { kcal: 215, proteinG: 18.6, fatG: 15.06, carbsG: 0, fiberG: 0, sodiumMg: 70 }
@@ -350,6 +350,16 @@
   gramsPerUnit: { whole: 272 }
   tips:
     - Skinless chicken breast has over 20 g of protein and under 3 g of fat per 100 g.
+
+- id: turkey
+  name: turkey
+  pluralName: turkey
+  aliases: [ground turkey, turkey mince, minced turkey]
+  isMeatOrFish: true
+  ndbNumber: '05305'
+  nutritionPer100g: { kcal: 148, proteinG: 19.66, fatG: 7.66, carbsG: 0, fiberG: 0, sodiumMg: 58 }
+  tips:
+    - Ground turkey must reach 74 °C (165 °F), which is higher than the target for ground beef.
 
 - id: fish
   name: fish
@@ -373,6 +383,16 @@
   nutritionPer100g: { kcal: 208, proteinG: 20.42, fatG: 13.42, carbsG: 0, fiberG: 0, sodiumMg: 59 }
   tips:
     - Salmon is rich in omega-3 fats and is one of the few foods that naturally supply vitamin D.
+
+- id: tuna-steak
+  name: tuna steak
+  pluralName: tuna steaks
+  aliases: [fresh tuna, ahi tuna]
+  parentId: tuna
+  ndbNumber: '15127'
+  nutritionPer100g: { kcal: 109, proteinG: 24.4, fatG: 0.49, carbsG: 0, fiberG: 0, sodiumMg: 45 }
+  tips:
+    - Fresh tuna is very lean, with about 24 g of protein per 100 g. It dries out quickly when overcooked.
 
 - id: shrimp
   name: shrimp

@@ -9,6 +9,16 @@
   tips:
     - Tortilla chips have about 470 kcal per 100 g. Beans and fresh salsa make a smaller pile more filling.
 
+- id: taco-shell
+  name: taco shell
+  pluralName: taco shells
+  componentIds: [corn]
+  ndbNumber: '18360'
+  nutritionPer100g: { kcal: 476, proteinG: 6.41, fatG: 21.79, carbsG: 63.49, fiberG: 6.7, sodiumMg: 324 }
+  gramsPerUnit: { whole: 12.9 }
+  tips:
+    - Crisp taco shells have several times the fat of soft corn tortillas.
+
 - id: corn-husk
   name: dried corn husk
   pluralName: dried corn husks

@@ -332,6 +332,16 @@
   tips:
     - Orange sweet potatoes are rich in beta-carotene and have 3 g of fiber per 100 g.
 
+- id: butternut-squash
+  name: butternut squash
+  pluralName: butternut squash
+  aliases: [butternut]
+  ndbNumber: '11485'
+  nutritionPer100g: { kcal: 45, proteinG: 1, fatG: 0.1, carbsG: 11.69, fiberG: 2, sodiumMg: 4 }
+  gramsPerUnit: { cup: 140 }
+  tips:
+    - Butternut squash has about half the carbohydrate of sweet potato and cooks in the same time.
+
 - id: carrot
   name: carrot
   pluralName: carrots
@@ -342,6 +352,26 @@
   gramsPerUnit: { whole: 61, cup: 128 }
   tips:
     - Carrots are rich in beta-carotene, which the body turns into vitamin A. Cooking makes it easier to absorb.
+
+- id: turnip
+  name: turnip
+  pluralName: turnips
+  isPluralByMeasure: true
+  ndbNumber: '11564'
+  nutritionPer100g: { kcal: 28, proteinG: 0.9, fatG: 0.1, carbsG: 6.43, fiberG: 1.8, sodiumMg: 67 }
+  gramsPerUnit: { whole: 122, cup: 130 }
+  tips:
+    - Turnips can replace potatoes in a stew for less than half the carbohydrate.
+
+- id: parsnip
+  name: parsnip
+  pluralName: parsnips
+  isPluralByMeasure: true
+  ndbNumber: '11298'
+  nutritionPer100g: { kcal: 75, proteinG: 1.2, fatG: 0.3, carbsG: 17.99, fiberG: 4.9, sodiumMg: 10 }
+  gramsPerUnit: { cup: 133 }
+  tips:
+    - Parsnips sweeten a stew and have almost 5 g of fiber per 100 g.
 
 - id: celery
   name: celery
@@ -430,7 +460,7 @@
 - id: cauliflower
   name: cauliflower
   pluralName: cauliflowers
-  aliases: [cauliflower florets]
+  aliases: [cauliflower florets, cauliflower steak]
   ndbNumber: '11135'
   nutritionPer100g: { kcal: 25, proteinG: 1.92, fatG: 0.28, carbsG: 4.97, fiberG: 2, sodiumMg: 30 }
   gramsPerUnit: { cup: 107, head: 588, whole: 588 }
@@ -447,6 +477,27 @@
   gramsPerUnit: { cup: 100, whole: 5.5 }
   tips:
     - Green beans give nearly 3 g of fiber per 100 g, and frozen ones are about as nutritious as fresh.
+
+- id: snow-peas
+  name: snow pea
+  pluralName: snow peas
+  isPluralByMeasure: true
+  aliases: [mangetout, sugar snap peas, snap peas]
+  ndbNumber: '11300'
+  nutritionPer100g: { kcal: 42, proteinG: 2.8, fatG: 0.2, carbsG: 7.55, fiberG: 2.6, sodiumMg: 4 }
+  gramsPerUnit: { cup: 63 }
+  tips:
+    - Snow peas are eaten with their pods and need only a minute or two in a wok.
+
+- id: asparagus
+  name: asparagus
+  pluralName: asparagus
+  aliases: [asparagus spears]
+  ndbNumber: '11011'
+  nutritionPer100g: { kcal: 20, proteinG: 2.2, fatG: 0.12, carbsG: 3.88, fiberG: 2.1, sodiumMg: 2 }
+  gramsPerUnit: { whole: 16, cup: 134 }
+  tips:
+    - Asparagus has only 20 kcal per 100 g and cooks while a steak rests.
 
 - id: bean-sprouts
   name: bean sprout
@@ -531,6 +582,16 @@
   gramsPerUnit: { cup: 30, bunch: 340 }
   tips:
     - Spinach is very high in vitamin K. If you take warfarin, keep the amount you eat steady from week to week.
+
+- id: kale
+  name: kale
+  pluralName: kale
+  aliases: [curly kale, cavolo nero]
+  ndbNumber: '11233'
+  nutritionPer100g: { kcal: 49, proteinG: 4.28, fatG: 0.93, carbsG: 8.75, fiberG: 3.6, sodiumMg: 38 }
+  gramsPerUnit: { cup: 16 }
+  tips:
+    - Kale holds its shape in a soup. Strip out the tough stems first.
 
 - id: water-spinach
   name: water spinach
@@ -784,6 +845,15 @@
   gramsPerUnit: { cup: 165, whole: 336 }
   tips:
     - Mango is rich in vitamin C and sweet enough to be dessert at 60 kcal per 100 g.
+
+- id: pineapple
+  name: pineapple
+  pluralName: pineapples
+  ndbNumber: '09266'
+  nutritionPer100g: { kcal: 50, proteinG: 0.54, fatG: 0.12, carbsG: 13.12, fiberG: 1.4, sodiumMg: 1 }
+  gramsPerUnit: { whole: 905, cup: 165, slice: 84 }
+  tips:
+    - Raw pineapple has an enzyme that softens meat, so keep a marinade with it short.
 
 - id: raspberry
   name: raspberry

@@ -90,6 +90,28 @@
   tips:
     - Dark soy sauce tastes milder than light but is just as high in sodium. A teaspoon is often enough for color.
 
+- id: teriyaki-sauce
+  name: teriyaki sauce
+  pluralName: teriyaki sauce
+  aliases: [teriyaki]
+  componentIds: [soy-sauce, mirin, sugar, garlic]
+  ndbNumber: '06112'
+  nutritionPer100g: { kcal: 89, proteinG: 5.93, fatG: 0.02, carbsG: 15.56, fiberG: 0.1, sodiumMg: 3833 }
+  gramsPerUnit: { tbsp: 18 }
+  tips:
+    - A tablespoon of teriyaki sauce has almost 700 mg of sodium, so it can replace the salt.
+
+- id: tamari
+  name: tamari
+  pluralName: tamari
+  aliases: [tamari sauce]
+  allergens: [soy]
+  ndbNumber: '16124'
+  nutritionPer100g: { kcal: 60, proteinG: 10.51, fatG: 0.1, carbsG: 5.57, fiberG: 0.8, sodiumMg: 5586 }
+  gramsPerUnit: { tbsp: 18 }
+  tips:
+    - Tamari is as salty as soy sauce. Most is brewed without wheat, but check the label if you avoid gluten.
+
 - id: oyster-sauce
   name: oyster sauce
   pluralName: oyster sauce
@@ -149,6 +171,19 @@
   gramsPerUnit: { tbsp: 17, cup: 275 }
   tips:
     - Chili bean paste is fermented with plenty of salt. Taste the dish before you add soy sauce as well.
+
+- id: fermented-black-beans
+  name: fermented black bean
+  pluralName: fermented black beans
+  isPluralByMeasure: true
+  aliases: [salted black beans, douchi]
+  allergens: [soy]
+  ndbNumber: '16112'
+  isApproximate: true
+  nutritionPer100g: { kcal: 198, proteinG: 12.79, fatG: 6.01, carbsG: 25.37, fiberG: 5.4, sodiumMg: 3728 }
+  gramsPerUnit: { tbsp: 17 }
+  tips:
+    - Fermented black beans are salted soybeans. Rinse them before use to remove some of the salt.
 
 - id: gochujang
   name: gochujang
@@ -252,6 +287,17 @@
   gramsPerUnit: { tbsp: 17, cup: 286 }
   tips:
     - Most of the calories in barbecue sauce come from sugar. Brush it on late so that it does not burn.
+
+- id: pesto
+  name: pesto
+  pluralName: pesto
+  aliases: [basil pesto, green pesto]
+  componentIds: [basil, pine-nuts, cashews, parmesan, garlic]
+  ndbNumber: '06626'
+  nutritionPer100g: { kcal: 418, proteinG: 9.83, fatG: 37.6, carbsG: 10.09, fiberG: 1.8, sodiumMg: 603 }
+  gramsPerUnit: { cup: 252 }
+  tips:
+    - Jarred pesto often contains cashews as well as pine nuts and cheese.
 
 - id: mayonnaise
   name: mayonnaise
@@ -368,6 +414,18 @@
   tips:
     - Enjoy cider vinegar in food. Drinking it neat can wear tooth enamel and irritate the throat.
 
+- id: malt-vinegar
+  name: malt vinegar
+  pluralName: malt vinegar
+  parentId: vinegar
+  allergens: [gluten]
+  ndbNumber: '02048'
+  isApproximate: true
+  nutritionPer100g: { kcal: 21, proteinG: 0, fatG: 0, carbsG: 0.93, fiberG: 0, sodiumMg: 5 }
+  gramsPerUnit: { tbsp: 14.9 }
+  tips:
+    - Malt vinegar is brewed from barley, so it is not gluten-free.
+
 - id: balsamic-vinegar
   name: balsamic vinegar
   pluralName: balsamic vinegar
@@ -400,6 +458,17 @@
   gramsPerUnit: { tbsp: 15 }
   tips:
     - Tahini makes a creamy sauce without dairy, and its fat is mostly unsaturated.
+
+- id: hummus
+  name: hummus
+  pluralName: hummus
+  aliases: [houmous]
+  componentIds: [chickpeas, tahini, garlic, lemon]
+  ndbNumber: '16158'
+  nutritionPer100g: { kcal: 166, proteinG: 7.9, fatG: 9.6, carbsG: 14.29, fiberG: 6, sodiumMg: 379 }
+  gramsPerUnit: { tbsp: 15 }
+  tips:
+    - Hummus has far less fat than mayonnaise as a spread. It contains sesame.
 
 - id: honey
   name: honey

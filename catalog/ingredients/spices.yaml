@@ -115,6 +115,18 @@
   tips:
     - American-style chili powder is a blend that often includes salt, so check the label before seasoning.
 
+- id: taco-seasoning
+  name: taco seasoning
+  pluralName: taco seasoning
+  aliases: [fajita seasoning]
+  componentIds: [chili-powder, onion]
+  allergens: [gluten]
+  ndbNumber: '02075'
+  nutritionPer100g: { kcal: 322, proteinG: 4.5, fatG: 0, carbsG: 58, fiberG: 13.3, sodiumMg: 7203 }
+  gramsPerUnit: { tsp: 2.85 }
+  tips:
+    - Packet taco seasoning is high in salt, and some brands are thickened with wheat flour.
+
 - id: cayenne
   name: cayenne
   pluralName: cayenne
@@ -392,11 +404,33 @@
   tips:
     - Rub dried oregano between your fingers to release its aroma, and taste before you add more salt.
 
+- id: sage
+  name: sage
+  pluralName: sage
+  aliases: [dried sage, ground sage]
+  ndbNumber: '02038'
+  nutritionPer100g: { kcal: 315, proteinG: 10.63, fatG: 12.75, carbsG: 60.73, fiberG: 40.3, sodiumMg: 11 }
+  gramsPerUnit: { tsp: 0.7 }
+  tips:
+    - Sage is strong enough that a pinch can season a batch of meatballs.
+
+- id: italian-seasoning
+  name: Italian seasoning
+  pluralName: Italian seasoning
+  aliases: [mixed herbs, Italian herbs]
+  componentIds: [oregano, basil, thyme, rosemary]
+  ndbNumber: '02003'
+  isApproximate: true
+  nutritionPer100g: { kcal: 233, proteinG: 22.98, fatG: 4.07, carbsG: 47.75, fiberG: 37.7, sodiumMg: 76 }
+  gramsPerUnit: { tsp: 0.7 }
+  tips:
+    - A blend of dried herbs adds flavor with almost no sodium, unless the label lists salt.
+
 - id: bay-leaf
   name: bay leaf
   pluralName: bay leaves
   isPluralByMeasure: true
-  aliases: [bay, laurel leaf]
+  aliases: [bay, laurel leaf, bayleaf]
   ndbNumber: '02004'
   nutritionPer100g: { kcal: 313, proteinG: 7.61, fatG: 8.36, carbsG: 74.97, fiberG: 26.3, sodiumMg: 23 }
   gramsPerUnit: { tsp: 0.6, tbsp: 1.8, whole: 0.3, leaf: 0.3 }

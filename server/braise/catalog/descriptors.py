@@ -4,18 +4,21 @@ import string
 
 from braise.catalog.tokens import tokenize_name
 
-# "cube" is omitted: a stock cube has other allergens than stock.
-_PIECE_WORDS = "bunch chunk clove floret handful head leaf piece pinch ring slice sprig stalk strip wedge"
+# "cube" and "ring" are omitted: beef cubes can be bouillon, and onion rings can be battered.
+_PIECE_WORDS = """
+    bunch chunk clove dash drizzle floret handful head knob leaf piece pinch slice splash sprig stalk strip thumb wedge
+"""
 
+# "free" is omitted: beef-free mince is made of something that its name does not state.
 _NEUTRAL_WORDS = """
     a about an and as at extra for in into more needed optional or plus taste the to with
-    brushing dusting frying garnish greasing serve serving topping
+    brushing dusting frying garnish greasing season serve serving topping
     baby big large little medium small thick thin whole
     boiling chilled cold fresh frozen good lukewarm organic quality raw ripe room temperature thawed warm
     beaten boneless chopped cracked crumbled crushed cubed cut deseeded diced drained grated halved julienned melted
     minced peeled pitted quartered rinsed shaved shredded sifted sliced softened squeezed toasted torn trimmed washed
     coarse coarsely fine finely freshly lightly roughly thickly thinly
-    bought divided fed free grass homemade lengthwise packed range store
+    bought divided fed grass homemade lengthwise packed smashed store
     cm cup g gram inch kg l lb ml ounce oz pound tablespoon tbsp teaspoon tsp
 """
 

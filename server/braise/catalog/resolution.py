@@ -15,6 +15,7 @@ NAMES_BY_DISTINCT_PLURAL: dict[Tokens, Tokens] = {("peppers",): tokenize_name("b
 class IngredientIndex:
     ingredients_by_id: dict[str, Ingredient]
     ingredients_by_tokens: dict[Tokens, Ingredient]
+    allergenic_names: list[tuple[frozenset[str], Ingredient]]
     max_token_count: int
 
 
@@ -22,7 +23,7 @@ class IngredientIndex:
 class Resolution:
     # The one ingredient whose nutrition applies to the text, if there is one.
     ingredient: Ingredient | None
-    # Every ingredient that the text names, in text order.
+    # Every ingredient that the text names.
     matched_ingredients: list[Ingredient]
     # "slice" for "tomato slices".
     piece_unit: str | None
@@ -43,7 +44,13 @@ def create_ingredient_index(ingredients: Iterable[Ingredient]) -> IngredientInde
         for ingredient in ingredients_by_id.values()
         for name in (ingredient.name, ingredient.plural_name, *ingredient.aliases)
     }
-    return IngredientIndex(ingredients_by_id, ingredients_by_tokens, max(map(len, ingredients_by_tokens), default=0))
+    allergenic_names = [
+        (frozenset(tokens), ingredient)
+        for tokens, ingredient in ingredients_by_tokens.items()
+        if ingredient.allergens and len(tokens) > 1
+    ]
+    max_token_count = max(map(len, ingredients_by_tokens), default=0)
+    return IngredientIndex(ingredients_by_id, ingredients_by_tokens, allergenic_names, max_token_count)
 
 
 def resolve_name(index: IngredientIndex, name: str) -> Resolution:
@@ -51,6 +58,7 @@ def resolve_name(index: IngredientIndex, name: str) -> Resolution:
     tokens = tokenize_name(name)
     matches = _remove_piece_matches(_find_longest_matches(index, split_words(name), tokens), tokens)
     matched_ingredients = list({match.ingredient.id: match.ingredient for match in matches}.values())
+    matched_ingredients += _find_noncontiguous_matches(index, tokens, matches)
 
     matched_indexes = {token_index for match in matches for token_index in match.token_indexes}
     unmatched_tokens = [token for token_index, token in enumerate(tokens) if token_index not in matched_indexes]
@@ -93,6 +101,20 @@ def _remove_piece_matches(matches: list[_Match], tokens: Tokens) -> list[_Match]
     }
     adjacent_indexes = {token_index + offset for token_index in food_indexes for offset in (-1, 1)} - food_indexes
     return [match for match in matches if not match.token_indexes <= adjacent_indexes]
+
+
+def _find_noncontiguous_matches(index: IngredientIndex, tokens: Tokens, matches: list[_Match]) -> list[Ingredient]:
+    """Return the ingredients that add an allergen when word order is ignored: egg noodles for "egg or rice noodles"."""
+    token_set = set(tokens)
+    matched_token_sets = [{tokens[token_index] for token_index in match.token_indexes} for match in matches]
+    allergens = {allergen for match in matches for allergen in match.ingredient.allergens}
+    ingredients = []
+    for name_tokens, ingredient in index.allergenic_names:
+        is_noncontiguous = name_tokens <= token_set and not any(map(name_tokens.issubset, matched_token_sets))
+        if is_noncontiguous and not allergens.issuperset(ingredient.allergens):
+            allergens.update(ingredient.allergens)
+            ingredients.append(ingredient)
+    return ingredients
 
 
 def _find_most_specific(index: IngredientIndex, ingredients: list[Ingredient]) -> Ingredient | None:

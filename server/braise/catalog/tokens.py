@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from itertools import pairwise
 
 Tokens = tuple[str, ...]
 
@@ -25,7 +26,9 @@ def split_words(name: str) -> Tokens:
         for character in decomposed_name
         if unicodedata.category(character) not in COMBINING_AND_INVISIBLE_CATEGORIES
     )
-    return tuple(word for word in TOKEN_PATTERN.findall(folded_name) if word != "of")
+    word_pairs = pairwise(["", *TOKEN_PATTERN.findall(folded_name)])
+    # "of" matters only after "cream": cream of celery is a soup with flour, not cream and celery.
+    return tuple(word for previous_word, word in word_pairs if word != "of" or previous_word == "cream")
 
 
 def _stem_word(word: str) -> str:

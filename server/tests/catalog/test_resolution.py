@@ -37,6 +37,11 @@ def get_allergens(name):
         ("sliced peppers", "bell-pepper"),
         ("red peppers", "red-bell-pepper"),
         ("cloves", "cloves"),
+        ("stock cube", "bouillon-cube"),
+        ("soya milk", "soy-milk"),
+        ("tuna steaks", "tuna-steak"),
+        ("pitted black olives", "black-olive"),
+        ("a knob of butter", "butter"),
     ],
 )
 def test_resolves_a_name_as_typed(name, expected_id):
@@ -95,6 +100,11 @@ def test_matches_whole_words_longest_name_first(name, expected_ids):
         ("chopped nuts", {"peanuts", "tree-nuts"}),
         ("anchovies in olive oil", {"fish"}),
         ("silken tofu", {"soy"}),
+        ("salted black beans", {"soy"}),
+        ("can of cream of mushroom", {"gluten", "milk", "soy"}),
+        ("egg or rice noodles", {"egg", "gluten"}),
+        ("vinegar (black)", {"gluten"}),
+        ("pasta, fresh", {"egg", "gluten"}),
     ],
 )
 def test_keeps_the_allergens_of_every_named_ingredient(name, expected_allergens):
@@ -111,6 +121,9 @@ def test_keeps_the_allergens_of_every_named_ingredient(name, expected_allergens)
         ("satay beef", True),
         ("buttered noodles", True),
         ("dashi cubes", True),
+        ("frozen onion rings", True),
+        ("cream of celery", True),
+        ("beef-free mince", True),
         ("beef 花生", True),
         ("beef \N{PEANUTS}", True),
         ("finely chopped", True),
