@@ -4,8 +4,8 @@ import re
 
 from pydantic import BeforeValidator
 
-# Zero-width spaces and bidirectional overrides can make text look blank or reorder the text around it.
-INVISIBLE_CHARACTERS = re.compile(r"[\u200b\u202a-\u202e\u2060\u2066-\u2069\ufeff]")
+# Zero-width spaces and bidirectional controls can make text look blank or reorder the text around it.
+INVISIBLE_CHARACTERS = re.compile(r"[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]")
 # PostgreSQL cannot store NUL or a lone surrogate.
 UNSUPPORTED_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1f\x7f\ud800-\udfff]")
 
