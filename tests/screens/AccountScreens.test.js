@@ -77,19 +77,18 @@ describe('Settings', () => {
 
     await confirmDeletion('Delete my account and data', 'Delete everything')
 
-    expect(screen.getByText('Couldn’t reach Braise. Check your connection and try again.')).toBeOnTheScreen()
+    expect(await screen.findByText('Couldn’t reach Braise. Check your connection and try again.')).toBeOnTheScreen()
   })
 
-  test('completes an account deletion that is repeated after a lost response', async () => {
+  test('completes an account deletion whose response was lost', async () => {
     const { apiMock } = await renderApp('Settings', { services: await createSignedInServices() })
     apiMock.onGet('/account').replyOnce(200, SAM)
     apiMock.onDelete('/account').networkErrorOnce()
+    apiMock.onDelete('/account').replyOnce(401, buildErrorBody('unauthenticated'))
+
     await confirmDeletion('Delete my account and data', 'Delete everything')
-    apiMock.onAny('/account').reply(401, buildErrorBody('unauthenticated'))
 
-    await pressButton('Delete everything')
-
-    expect(screen.getByText('Your account and data were deleted.')).toBeOnTheScreen()
+    expect(await screen.findByText('Your account and data were deleted.')).toBeOnTheScreen()
   })
 
   test('erases local data while signed out', async () => {

@@ -24,11 +24,12 @@ const QUANTITY_MESSAGES = {
   notPositive: 'Enter an amount above 0, or leave it empty.',
 }
 
-function describeTimeIssue({ code }) {
-  const { maximum } = jsonSchemas.SubmissionInput.properties.timeMin
-  return code === 'too_big'
-    ? `Enter ${formatMinutes(maximum)} or less.`
-    : 'Enter one time, such as 45 min or 1 hr 30 min.'
+function describeTimeIssue({ code, maximum }, text) {
+  if (code === 'too_big') {
+    return `Enter ${formatMinutes(maximum)} or less.`
+  }
+  const isRange = parseQuantity(text).errorCode === 'range'
+  return isRange ? 'Enter a single time, not a range.' : 'Enter a time like 45 min or 1 hr 30 min.'
 }
 
 function describeQuantityIssue(row) {
@@ -39,7 +40,7 @@ function describeQuantityIssue(row) {
 function describeIssue(issue, values) {
   const [fieldName, rowIndex, rowKey] = issue.path
   if (fieldName === 'timeMin') {
-    return describeTimeIssue(issue)
+    return describeTimeIssue(issue, values.timeMin)
   }
   if (rowKey === 'quantity') {
     return describeQuantityIssue(dropBlankRows(values).ingredients[rowIndex])

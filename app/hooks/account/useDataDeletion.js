@@ -15,6 +15,9 @@ export function useDataDeletion() {
 
   return useMutation({
     mutationFn: ({ includesAccount }) => (includesAccount ? deleteAccountAndData() : erasePersonalData(services)),
+    // After a lost response, the account is already deleted and only the retry erases the device.
+    retry: 1,
+    retryDelay: 500,
     onSuccess(_, { includesAccount }) {
       // Mounted screens still hold personal state, such as the text of a search.
       navigation.reset({ routes: [{ name: 'Tabs' }] })

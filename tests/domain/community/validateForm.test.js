@@ -9,7 +9,7 @@ test('names every required field of a blank form', () => {
   expect(validateForm(BLANK_VALUES)).toEqual({
     photo: 'Add a photo of your dish.',
     name: 'Give your recipe a name.',
-    timeMin: 'Enter one time, such as 45 min or 1 hr 30 min.',
+    timeMin: 'Enter a time like 45 min or 1 hr 30 min.',
     courseTags: 'Choose at least one course.',
     ingredients: 'Add at least one ingredient.',
     steps: 'Add at least one step.',
@@ -38,12 +38,16 @@ test.each([
   expect(validateForm(buildValues(overrides))).toEqual({ [path]: message })
 })
 
-test.each(['0', '1.5', '1e2', '30-40', '1 30', '1:75', '1/0 h', 'overnight'])('refuses the time "%s"', timeMin => {
-  expect(validateForm(buildValues({ timeMin }))).toEqual({ timeMin: 'Enter one time, such as 45 min or 1 hr 30 min.' })
+test.each(['0', '1.5', '1e2', '1 30', '1:75', '1/0 h', 'overnight'])('refuses the time "%s"', timeMin => {
+  expect(validateForm(buildValues({ timeMin }))).toEqual({ timeMin: 'Enter a time like 45 min or 1 hr 30 min.' })
 })
 
-test.each(['601', '12 hours'])('names the limit for the time "%s"', timeMin => {
-  expect(validateForm(buildValues({ timeMin }))).toEqual({ timeMin: 'Enter 10 hr or less.' })
+test.each([
+  ['601', 'Enter 10 hr or less.'],
+  ['99999999999999999999 hours', 'Enter 10 hr or less.'],
+  ['30-40 min', 'Enter a single time, not a range.'],
+])('names what is wrong with the time "%s"', (timeMin, message) => {
+  expect(validateForm(buildValues({ timeMin }))).toEqual({ timeMin: message })
 })
 
 test.each([
