@@ -49,7 +49,8 @@ function ContributeForm({ navigation, params = {} }) {
   return (
     <Screen>
       <Header title='Contribute' exit='close' actions={<SaveStatus status={saveStatus} />} />
-      <FormScrollView ref={scrollViewRef}>
+      {/* The keyboard covers Submit, and on iOS a multiline field has no key that closes it. */}
+      <FormScrollView ref={scrollViewRef} keyboardDismissMode='interactive'>
         <View ref={contentRef} collapsable={false} style={styles.content}>
           <DraftNotice draft={draft} rejectedSubmission={params.rejectedSubmission} />
           <FormProvider {...form}>

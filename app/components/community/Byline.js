@@ -1,12 +1,16 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import * as colors from '../../style/colors'
 import * as radii from '../../style/radii'
 import * as spacing from '../../style/spacing'
 import { Text } from '../core/Text'
 
-/** A cook's initial in a disc, with their name and one detail. children end the row. */
+// At the default text size. children wrap to the next line rather than leave less.
+const MIN_TEXT_WIDTH = 90
+
+/** An avatar with the initial of name, then name and detail. children end the row. */
 export function Byline({ name, detail, style, children }) {
   const [initial] = name.toUpperCase()
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale
 
   return (
     <View style={[styles.row, style]}>
@@ -15,11 +19,11 @@ export function Byline({ name, detail, style, children }) {
           {initial}
         </Text>
       </View>
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis }]}>
         <Text isBold numberOfLines={1}>
           {name}
         </Text>
-        <Text variant='caption' color={colors.textSecondary} numberOfLines={1}>
+        <Text variant='caption' color={colors.textSecondary} numberOfLines={2}>
           {detail}
         </Text>
       </View>
@@ -29,7 +33,7 @@ export function Byline({ name, detail, style, children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   avatar: {
     width: 40,
     height: 40,
@@ -38,5 +42,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.accentTint,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 })

@@ -8,7 +8,7 @@ export function FormSection({ number, title, children }) {
     <View style={styles.section}>
       <View style={styles.titleRow}>
         <Badge value={number} isLarge />
-        <Text variant='heading' role='heading'>
+        <Text variant='heading' role='heading' style={styles.title}>
           {title}
         </Text>
       </View>
@@ -20,4 +20,5 @@ export function FormSection({ number, title, children }) {
 const styles = StyleSheet.create({
   section: { gap: spacing.gutter },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: -spacing.xs },
+  title: { flex: 1 },
 })

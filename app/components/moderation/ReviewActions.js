@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { validateReason } from '../../domain/community/validateText'
 import { useReviewDecisions } from '../../hooks/community/useModeration'
 import * as colors from '../../style/colors'
@@ -11,6 +11,8 @@ import { ConfirmDialog } from '../core/ConfirmDialog'
 import { Sheet } from '../core/Sheet'
 import { Text } from '../core/Text'
 
+// At the default text size. Buttons that do not fit side by side are stacked.
+const MIN_BUTTON_WIDTH = 110
 const SUBMISSION_LABELS = { approve: 'Approve', reject: 'Reject' }
 const REPORT_LABELS = { approve: 'Keep', reject: 'Take down' }
 const REASON_PRESETS = ['Blurry photo', 'Unclear steps', 'Missing amounts', 'Unsafe advice', 'Not your own work']
@@ -36,13 +38,14 @@ function RejectionSheet({ recipe, label, onSubmit, onClose }) {
 /** The two decisions on a review. review and onClosed are the parameters of useReviewDecisions. */
 export function ReviewActions({ review, isOnCard, onClosed }) {
   const { approval, rejection } = useReviewDecisions(review, onClosed)
-  const [openPrompt, setOpenPrompt] = useState(null)
-  const closePrompt = () => setOpenPrompt(null)
+  const [promptName, setPromptName] = useState(null)
+  const closePrompt = () => setPromptName(null)
   const labels = review.report ? REPORT_LABELS : SUBMISSION_LABELS
   const isDecided = approval.isSuccess || rejection.isSuccess
   const { recipe } = review.submission
-  const buttonStyle = [styles.button, isOnCard && styles.buttonOnCard]
-  // A live update can move another recipe's card under the finger.
+  const flexBasis = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale
+  const buttonStyle = [styles.button, { flexBasis }, isOnCard && styles.buttonOnCard]
+  // A live update can move another recipe's button to the position of a press.
   const needsConfirmation = isOnCard && !review.report
 
   function sendApproval() {
@@ -58,7 +61,7 @@ export function ReviewActions({ review, isOnCard, onClosed }) {
         aria-label={`${labels.reject} ${recipe.name}`}
         disabled={isDecided || approval.isPending}
         style={buttonStyle}
-        onPress={() => setOpenPrompt('rejection')}
+        onPress={() => setPromptName('rejection')}
       />
       <Button
         variant={isOnCard ? 'secondary' : 'primary'}
@@ -68,9 +71,9 @@ export function ReviewActions({ review, isOnCard, onClosed }) {
         disabled={isDecided}
         isLoading={approval.isPending}
         style={buttonStyle}
-        onPress={needsConfirmation ? () => setOpenPrompt('approval') : sendApproval}
+        onPress={needsConfirmation ? () => setPromptName('approval') : sendApproval}
       />
-      {openPrompt === 'approval' && (
+      {promptName === 'approval' && (
         <ConfirmDialog
           title='Publish this recipe?'
           message={`“${recipe.name}” by ${recipe.authorName} will appear in Community.`}
@@ -80,7 +83,7 @@ export function ReviewActions({ review, isOnCard, onClosed }) {
           onCancel={closePrompt}
         />
       )}
-      {openPrompt === 'rejection' && (
+      {promptName === 'rejection' && (
         <RejectionSheet recipe={recipe} label={labels.reject} onSubmit={rejection.mutateAsync} onClose={closePrompt} />
       )}
     </View>
@@ -88,8 +91,8 @@ export function ReviewActions({ review, isOnCard, onClosed }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   rowOnCard: { margin: spacing.md, marginTop: 0 },
-  button: { flex: 1, paddingHorizontal: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   buttonOnCard: { backgroundColor: colors.surfaceElevated },
 })

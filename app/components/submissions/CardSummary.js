@@ -12,7 +12,7 @@ export function CardSummary({ photo, name, accessory, onPress, children }) {
       <Touchable style={[styles.summary, accessory && styles.besideAccessory]} onPress={onPress}>
         <SubmissionPhoto photo={photo} style={styles.photo} />
         <View style={styles.text}>
-          <Text variant='heading' numberOfLines={2}>
+          <Text variant='heading' numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {name}
           </Text>
           {children}
