@@ -30,6 +30,6 @@ export async function patchProfile(apiClient, changes) {
 }
 
 export async function deleteAccount(apiClient) {
-  // A Wi-Fi sign-in page answers 200 to any request, which must not pass for a confirmation.
+  // A captive portal answers 200 to any request, which is not a confirmation.
   await apiClient.delete('/account', { validateStatus: status => status === 204 })
 }

@@ -23,7 +23,7 @@ const temporaryFiles = {
 
 /** A browser never denies its file input, so `sessionStorage.deniedPhotoSource = 'camera'` previews that state. */
 async function pickPhoto(source) {
-  return source === sessionStorage.deniedPhotoSource ? { problem: 'denied' } : photoPicker.pickPhoto(source)
+  return source === sessionStorage.deniedPhotoSource ? { errorCode: 'denied' } : photoPicker.pickPhoto(source)
 }
 
 const uploads = { createJpegPart: async uri => new File([await fetchBlob(uri)], 'photo.jpg', { type: 'image/jpeg' }) }

@@ -144,7 +144,7 @@ describe('rows', () => {
 describe('photo', () => {
   test('explains a denied camera and opens the settings', async () => {
     const { adapters } = await renderDraft()
-    adapters.photoPicker.pickPhoto.mockResolvedValue({ problem: 'denied' })
+    adapters.photoPicker.pickPhoto.mockResolvedValue({ errorCode: 'denied' })
 
     await openSheet('Change photo')
     await pressButton('Take a photo')

@@ -2,7 +2,7 @@ import * as ImagePicker from 'expo-image-picker'
 import { Linking, Platform } from 'react-native'
 import { PHOTO_ASPECT } from '../../domain/community/photoRules'
 
-/** @typedef {{ uri?: string, problem?: 'denied' | 'unavailable' }} PickResult Both are absent after a cancel. */
+/** @typedef {{ uri?: string, errorCode?: 'denied' | 'unavailable' }} PickResult Both are absent after a cancel. */
 
 function getOptions() {
   // The iOS editor crops only to a square.
@@ -15,7 +15,7 @@ function readResult(result) {
 
 async function openCamera() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync()
-  return granted ? readResult(await ImagePicker.launchCameraAsync(getOptions())) : { problem: 'denied' }
+  return granted ? readResult(await ImagePicker.launchCameraAsync(getOptions())) : { errorCode: 'denied' }
 }
 
 /** The system's picker needs no permission request. */
@@ -32,7 +32,7 @@ export const photoPicker = {
     try {
       return await (source === 'camera' ? openCamera() : openGallery())
     } catch (error) {
-      return { problem: /PERMISSION/.test(error.code) ? 'denied' : 'unavailable' }
+      return { errorCode: /PERMISSION/.test(error.code) ? 'denied' : 'unavailable' }
     }
   },
 

@@ -34,7 +34,7 @@ export function CodeStep({ email, codeRequest, onChangeEmail }) {
   const error = signIn.error ?? codeRequest.error
 
   function submitCode(completeCode) {
-    // A refused code is cleared for the next attempt; after a network error it is still worth sending.
+    // A refused code is cleared for the next attempt; after a network error it can be sent again.
     signIn.mutate({ email, code: completeCode }, { onError: ({ isRefusal }) => isRefusal && setCode('') })
   }
 

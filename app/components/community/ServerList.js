@@ -13,17 +13,17 @@ import { Skeleton } from '../core/Skeleton'
 
 /** Spins only for a pull, not for a refetch in the background, nor while a refetch waits for a connection. */
 function useRefreshControl(query) {
-  const [isPulled, setIsPulled] = useState(false)
+  const [isRefreshing, setIsRefreshing] = useState(false)
 
   async function handleRefresh() {
-    setIsPulled(true)
+    setIsRefreshing(true)
     await query.refetch()
-    setIsPulled(false)
+    setIsRefreshing(false)
   }
 
   return (
     <RefreshControl
-      refreshing={isPulled && !query.isPaused}
+      refreshing={isRefreshing && !query.isPaused}
       tintColor={colors.accentStrong}
       colors={[colors.accentStrong]}
       onRefresh={handleRefresh}

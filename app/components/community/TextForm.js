@@ -11,7 +11,7 @@ import { TextField } from '../core/TextField'
  * A form of one text field and its button. Also takes the props of TextField.
  *
  * @param {object} props
- * @param {string[]} [props.presets] Common values, offered as chips until the cook types another.
+ * @param {string[]} [props.presets] Common values, offered as chips until the user types another.
  * @param {(text: string) => string | undefined} props.validateText
  * @param {(text: string) => Promise<unknown>} props.onSubmit Receives trimmed text; a rejection shows under the field.
  */
@@ -19,7 +19,7 @@ export function TextForm({ label, initialText = '', presets, submitLabel, valida
   const { control, formState, handleSubmit, setError } = useForm({ defaultValues: { text: initialText } })
   const rules = { validate: text => validateText(text.trim()) }
   const { field, fieldState } = useController({ control, name: 'text', rules })
-  const hasOwnText = field.value !== '' && !presets?.includes(field.value)
+  const hasCustomText = field.value !== '' && !presets?.includes(field.value)
 
   const submitForm = handleSubmit(async ({ text }) => {
     try {
@@ -50,7 +50,7 @@ export function TextForm({ label, initialText = '', presets, submitLabel, valida
                 role='radio'
                 label={preset}
                 isSelected={preset === field.value}
-                disabled={hasOwnText}
+                disabled={hasCustomText}
                 onPress={() => field.onChange(preset)}
               />
             ))}

@@ -40,7 +40,7 @@ export const IngredientFields = memo(function IngredientFields({ index, onRemove
   const quantityRef = useRef(null)
   const [isSuggesting, setIsSuggesting] = useState(false)
   const { fontScale } = useWindowDimensions()
-  const getSizing = key => ({ flexGrow: 1, flexShrink: 1, width: MIN_WIDTHS[key] * fontScale })
+  const getWidthStyle = key => ({ flexGrow: 1, flexShrink: 1, width: MIN_WIDTHS[key] * fontScale })
 
   function handleNameChange(name) {
     nameField.onChange(name)
@@ -64,7 +64,7 @@ export const IngredientFields = memo(function IngredientFields({ index, onRemove
           submitBehavior='submit'
           value={nameField.value}
           isInvalid={Boolean(errors.name)}
-          style={[getSizing('name'), styles.name]}
+          style={[getWidthStyle('name'), styles.name]}
           onChangeText={handleNameChange}
           onSubmitEditing={() => quantityRef.current.focus()}
         />
@@ -79,11 +79,11 @@ export const IngredientFields = memo(function IngredientFields({ index, onRemove
             autoCorrect={false}
             value={quantityField.value}
             isInvalid={Boolean(errors.quantity)}
-            style={getSizing('quantity')}
+            style={getWidthStyle('quantity')}
             onChangeText={quantityField.onChange}
             onFocus={() => setIsSuggesting(false)}
           />
-          <UnitField name={`${path}.unit`} label={`${label} unit`} style={getSizing('unit')} />
+          <UnitField name={`${path}.unit`} label={`${label} unit`} style={getWidthStyle('unit')} />
           <IconButton
             icon='close'
             label={`Remove ingredient ${index + 1}`}

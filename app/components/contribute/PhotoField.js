@@ -11,7 +11,7 @@ import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
 import { SubmissionPhoto } from '../submissions/SubmissionPhoto'
 import { FieldAnchor } from './FieldAnchor'
-import { PhotoProblem, PhotoSourceSheet } from './PhotoSources'
+import { PhotoError, PhotoSourceSheet } from './PhotoSources'
 
 function EmptyPhoto({ isBusy, isInvalid }) {
   return (
@@ -41,7 +41,7 @@ function ChosenPhoto({ photo }) {
 }
 
 export function PhotoField({ flushSave }) {
-  const { photo, error, isBusy, problem, source, pickPhoto } = usePhotoField(flushSave)
+  const { photo, error, isBusy, errorCode, source, pickPhoto } = usePhotoField(flushSave)
   const [isSheetOpen, setIsSheetOpen] = useState(false)
 
   return (
@@ -54,7 +54,7 @@ export function PhotoField({ flushSave }) {
         {photo ? <ChosenPhoto photo={photo} /> : <EmptyPhoto isBusy={isBusy} isInvalid={Boolean(error)} />}
       </Touchable>
       <FieldError message={error} />
-      {problem && <PhotoProblem problem={problem} source={source} onSelect={pickPhoto} />}
+      {errorCode && <PhotoError errorCode={errorCode} source={source} onSelect={pickPhoto} />}
       {isSheetOpen && <PhotoSourceSheet onSelect={pickPhoto} onClose={() => setIsSheetOpen(false)} />}
     </FieldAnchor>
   )

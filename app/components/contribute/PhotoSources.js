@@ -30,11 +30,11 @@ export function PhotoSourceSheet({ onSelect, onClose }) {
 }
 
 /** Explains why source gave no photo, and offers what to do instead. */
-export function PhotoProblem({ problem, source, onSelect }) {
+export function PhotoError({ errorCode, source, onSelect }) {
   const { photoPicker } = useServices().adapters
-  const isDenied = problem === 'denied'
+  const isDenied = errorCode === 'denied'
 
-  if (problem === 'unreadable') {
+  if (errorCode === 'unreadable') {
     return <Notice tone='warning'>That photo couldn’t be used. Try another one.</Notice>
   }
   return (

@@ -8,7 +8,7 @@ import { Row } from '../core/Row'
 import { RowGroup } from '../core/RowGroup'
 import { Sheet } from '../core/Sheet'
 
-function getDeletionWording({ name, status, submission }) {
+function getDeletionLabels({ name, status, submission }) {
   if (status === 'draft' && submission) {
     return {
       label: 'Discard changes',
@@ -31,11 +31,11 @@ export function SubmissionOptions({ row, onOpen, onClose }) {
   const showToast = useToast()
   const deletion = useRowDeletion({ onDeleted: handleDeleted })
   const [isConfirming, setIsConfirming] = useState(false)
-  const wording = getDeletionWording(row)
+  const labels = getDeletionLabels(row)
 
   function handleDeleted() {
     onClose()
-    showToast(wording.result)
+    showToast(labels.result)
   }
 
   function handleOpen() {
@@ -46,9 +46,9 @@ export function SubmissionOptions({ row, onOpen, onClose }) {
   if (isConfirming) {
     return (
       <ConfirmDialog
-        title={wording.title}
-        message={wording.message}
-        confirmLabel={wording.label}
+        title={labels.title}
+        message={labels.message}
+        confirmLabel={labels.label}
         error={deletion.error && getErrorMessage(deletion.error)}
         isLoading={deletion.isPending}
         onConfirm={() => deletion.mutate(row)}
@@ -64,7 +64,7 @@ export function SubmissionOptions({ row, onOpen, onClose }) {
         ) : (
           <Row icon='eye-outline' label='View' onPress={handleOpen} />
         )}
-        <Row icon='trash-can-outline' label={wording.label} isDestructive onPress={() => setIsConfirming(true)} />
+        <Row icon='trash-can-outline' label={labels.label} isDestructive onPress={() => setIsConfirming(true)} />
       </RowGroup>
     </Sheet>
   )

@@ -2,7 +2,7 @@ import { formatCount } from '../text'
 
 const DEFAULT_MESSAGE = 'Something went wrong. Try again in a moment.'
 
-/** @returns {string} What to tell the cook about a rejected request or device operation. */
+/** @returns {string} What to tell the user about a rejected request or device operation. */
 export function getErrorMessage({ code, retryAfterSec, fieldErrors = {}, userMessage = DEFAULT_MESSAGE }) {
   if (code === 'rate_limited' && retryAfterSec) {
     return `You’ve asked for too many codes. Try again in ${formatCount(Math.ceil(retryAfterSec / 60), 'minute')}.`

@@ -3,7 +3,7 @@ import { parseQuantity } from '../quantity/parseQuantity'
 import { parseTotalTime } from './parseTotalTime'
 
 /**
- * The Contribute form as the cook typed it.
+ * The Contribute form as the user typed it.
  *
  * @typedef {object} FormValues
  * @property {{ fileName: string } | { photoUri: string } | null} photo A file on the device, or a path on the server.

@@ -11,7 +11,7 @@ function findError(validator, input, blankMessage) {
 
 // Each of these takes trimmed text and returns a message, or undefined when the text is valid.
 
-/** The server judges the format, because it accepts international addresses that Zod's pattern refuses. */
+/** The server validates the format, because it accepts international addresses that Zod's pattern refuses. */
 export function validateEmail(email) {
   return email === '' ? 'Enter your email address.' : undefined
 }

@@ -5,7 +5,7 @@ import { useServices } from '../../context/ServicesContext'
 
 /**
  * @param {() => Promise<void>} flushSave Stores the draft at once.
- * @returns problem is 'denied', 'unavailable' or 'unreadable' when the last pick, from source, failed.
+ * @returns errorCode is 'denied', 'unavailable' or 'unreadable' when the last pick, from source, failed.
  */
 export function usePhotoField(flushSave) {
   const { adapters, drafts } = useServices()
@@ -19,17 +19,17 @@ export function usePhotoField(flushSave) {
     return photoPicker.pickPhoto(source)
   }
 
-  const pick = useMutation({
+  const pickMutation = useMutation({
     async mutationFn({ source, isRecovery }) {
-      const { uri, problem = null } = await (isRecovery ? photoPicker.recoverPhoto() : openPicker(source))
+      const { uri, errorCode = null } = await (isRecovery ? photoPicker.recoverPhoto() : openPicker(source))
       if (uri) {
         field.onChange(await drafts.importPhoto(uri))
       }
-      return problem
+      return errorCode
     },
     onSettled: () => setValue('isPickingPhoto', false),
   })
-  const { mutate: startPick } = pick
+  const { mutate: startPick } = pickMutation
 
   useEffect(() => {
     if (getValues('isPickingPhoto')) {
@@ -40,9 +40,9 @@ export function usePhotoField(flushSave) {
   return {
     photo: field.value,
     error: fieldState.error?.message,
-    isBusy: pick.isPending,
-    problem: pick.isError ? 'unreadable' : pick.data,
-    source: pick.variables?.source,
+    isBusy: pickMutation.isPending,
+    errorCode: pickMutation.isError ? 'unreadable' : pickMutation.data,
+    source: pickMutation.variables?.source,
     pickPhoto: source => startPick({ source }),
   }
 }

@@ -37,7 +37,7 @@ export function createDraftStore({ adapters, collections }) {
     removePhotosExcept(previousFileNames, items)
   }
 
-  /** The result of a request must not overwrite an edit or a deletion that the cook made meanwhile. */
+  /** The result of a request must not overwrite an edit or a deletion that the user made meanwhile. */
   function replaceIfUnchanged({ id, status, updatedAt }, replacements) {
     const isUnchanged = item => item.id === id && item.status === status && item.updatedAt === updatedAt
     return updateItems(items => items.flatMap(item => (isUnchanged(item) ? replacements : item)))

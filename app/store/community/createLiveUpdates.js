@@ -14,7 +14,7 @@ export function createLiveUpdates({ adapters, apiClient, session, serverCache })
   function handleEvent({ type }) {
     if (type === 'ready') {
       reconnectDelayMs = FIRST_RECONNECT_DELAY_MS
-      // On a failure, the stored profile serves until the next connection.
+      // On a failure, the stored profile is used until the next connection.
       Promise.allSettled([session.refreshProfile()])
     }
     // Also on "ready", because the server does not replay the events that were missed.

@@ -28,11 +28,11 @@ export function createOutbox({ drafts, session, sendItem }) {
     return (await drafts.readItems()).filter(item => isSendable(item) && !lockedIds.has(item.id))
   }
 
-  /** @returns {Promise<boolean>} false when an item needs a retry. One failure does not hold back the other items. */
+  /** @returns {Promise<boolean>} false when an item needs a retry. A failed item does not block the others. */
   async function sendItems(signal) {
     let isComplete = true
     for (const { id } of await readSendableItems()) {
-      // Read again, because the cook can change an item while an earlier one is sent.
+      // Read again, because the user can change an item while an earlier one is sent.
       const item = (await readSendableItems()).find(candidate => candidate.id === id)
       if (item && !signal.aborted) {
         const onProgress = progress => activity.setValue({ sendingId: id, progress })

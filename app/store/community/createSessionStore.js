@@ -6,7 +6,7 @@ import { createObservable } from '../createObservable'
  * @typedef {object} Session
  * @property {string | null} token
  * @property {import('../../domain/apiSchemas').ApiSchemas['Profile'] | null} profile null while signed out.
- * @property {boolean} [hasExpired] The server, not the cook, ended the last session.
+ * @property {boolean} [hasExpired] The server, not the user, ended the last session.
  */
 
 const SIGNED_OUT = { token: null, profile: null }
@@ -73,7 +73,7 @@ export function createSessionStore({ apiClient, tokenStore, collections }) {
       return endSession()
     },
 
-    /** A late refusal of an earlier token leaves the current session alone. */
+    /** A late 401 for an earlier token does not end the current session. */
     handleRefusedToken(token) {
       if (token === getSession().token) {
         endSession({ hasExpired: true })

@@ -16,7 +16,7 @@ export function startSync(services) {
   }
 
   function restartSync() {
-    // A request on a lost connection would otherwise hold the outbox until its timeout.
+    // A request on a lost connection would otherwise block the outbox until its timeout.
     outbox.cancelAttempts()
     resumeSync()
   }

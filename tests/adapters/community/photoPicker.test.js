@@ -35,7 +35,7 @@ test.each([
 })
 
 test.each([
-  ['camera', { problem: 'denied' }],
+  ['camera', { errorCode: 'denied' }],
   ['gallery', { uri: 'file:///cache/picked.heic' }],
 ])('without the camera permission, the %s gives %j', async (source, expectedResult) => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false })
@@ -46,13 +46,13 @@ test.each([
 test.each([
   ['ERR_USER_REJECTED_PERMISSIONS', 'denied'],
   ['ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT', 'unavailable'],
-])('reports the rejection %s as %s', async (code, problem) => {
+])('reports the rejection %s as %s', async (code, errorCode) => {
   ImagePicker.launchCameraAsync.mockRejectedValue({ code })
 
-  expect(await photoPicker.pickPhoto('camera')).toEqual({ problem })
+  expect(await photoPicker.pickPhoto('camera')).toEqual({ errorCode })
 })
 
-test('gives neither a photo nor a problem after a cancel', async () => {
+test('gives neither a photo nor a errorCode after a cancel', async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null })
 
   expect(await photoPicker.pickPhoto('gallery')).toEqual({})

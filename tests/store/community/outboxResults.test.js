@@ -114,7 +114,7 @@ test('deletes the submission of a recipe that was withdrawn during its upload', 
   expect(services.apiMock.history.delete).toHaveLength(1)
 })
 
-test('forgets a withdrawn recipe that never reached the server', async () => {
+test('removes a withdrawn recipe that never reached the server', async () => {
   const services = await createServicesWithItem({ status: 'withdrawn' })
   services.apiMock.onDelete(SUBMISSION_PATH).reply(404, buildErrorBody('not_found'))
 

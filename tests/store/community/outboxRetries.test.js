@@ -43,7 +43,7 @@ test.each([
   ['a 408', handler => handler.replyOnce(408)],
   ['a 429', handler => handler.replyOnce(429)],
   ['a 503', handler => handler.replyOnce(503, '<h1>Service Unavailable</h1>')],
-  ['a 200 from a Wi-Fi sign-in page', handler => handler.replyOnce(200, '<h1>Welcome</h1>')],
+  ['a 200 from a captive portal', handler => handler.replyOnce(200, '<h1>Welcome</h1>')],
 ])('after %s, repeats the upload under the same id and empties the outbox', async (_, failOnce) => {
   const services = await createQueuedServices()
   failOnce(services.apiMock.onPost('/submissions'))
