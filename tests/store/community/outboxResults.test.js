@@ -100,6 +100,20 @@ test('asks for the photo again when its file is missing', async () => {
   ])
 })
 
+test('keeps a version that was submitted during the upload of an earlier one', async () => {
+  const services = await createServicesWithItem()
+  const { getReply, sendReply } = createDelayedReply()
+  services.apiMock.onPost('/submissions').replyOnce(getReply)
+  services.apiMock.onPost('/submissions').reply(409, buildErrorBody('already_submitted'))
+  await launchSync(services)
+
+  await services.outbox.submitItem(buildOutboxItem({ values: buildValues({ name: 'Monday Pot Roast' }) }))
+  sendReply(201, buildSubmission())
+  await flushPromises()
+
+  expect(await services.drafts.readItems()).toMatchObject([{ status: 'draft', values: { name: 'Monday Pot Roast' } }])
+})
+
 test('deletes the submission of a recipe that was withdrawn during its upload', async () => {
   const services = await createServicesWithItem()
   const { getReply, sendReply } = createDelayedReply()
