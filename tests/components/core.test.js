@@ -38,6 +38,15 @@ test('an error inside a sheet offers a retry instead of closing the app', async 
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen()
 })
 
+test('a sheet that is unmounted before it has opened leaves the screen', async () => {
+  const services = await renderInProviders(<Sheet title='Options' onClose={jest.fn()} />)
+  await screen.findByText('Options')
+
+  await screen.rerenderAsync(<AppProviders services={services} />)
+
+  expect(screen.queryByText('Options')).not.toBeOnTheScreen()
+})
+
 test('a toast is announced to the screen reader', async () => {
   const { adapters } = await renderInProviders(<SaveButton />)
 

@@ -50,9 +50,14 @@ export function Sheet({ title, isTall = false, action, header, footer, contentKe
 
   useBackButton(onClose)
   useEffect(() => {
+    const modal = modalRef.current
     Keyboard.dismiss()
-    modalRef.current.present()
-    return () => Keyboard.dismiss()
+    modal.present()
+    return () => {
+      Keyboard.dismiss()
+      // Without this call, a modal that is unmounted before its opening animation starts stays on screen.
+      modal.dismiss()
+    }
   }, [])
 
   function handleDismiss() {
