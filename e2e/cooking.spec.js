@@ -1,6 +1,6 @@
 import { buildCommunityRecipe } from '../tests/support/factories'
 import { buildBookmarks, expect, openApp, openBookmarkedRecipe, pressButton, test } from './support/app'
-import { buildSettings, configureStandIns, continueCooking, readStandIn } from './support/cooking'
+import { buildSettings, configureStandIns, continueCooking, readStandIn, sayPhrase } from './support/cooking'
 
 const SMALL_VIEWPORT = { width: 320, height: 568 }
 const bookmarks = buildBookmarks(['mongolian-beef'])
@@ -40,6 +40,18 @@ test('on a small phone, a step scrolls to its timers by itself', async ({ page }
   await continueCooking(page, { stepIndex: 3 })
 
   await expect(page.getByRole('button', { name: 'Start 2 minutes boil timer' })).toBeInViewport({ ratio: 1 })
+})
+
+test('on a small phone, timers started by voice stay in view', async ({ page }) => {
+  await page.setViewportSize(SMALL_VIEWPORT)
+  await configureStandIns(page, { msPerCharacter: 5 })
+  await continueCooking(page, { stepIndex: 3 }, { settings: buildSettings({ voiceCommands: true }) })
+  await sayPhrase(page, 'start timer')
+  await page.getByRole('timer', { name: /^Stir-fry/ }).waitFor()
+
+  await sayPhrase(page, 'start timer')
+
+  await expect(page.getByRole('timer', { name: /^Boil/ })).toBeInViewport({ ratio: 1 })
 })
 
 test('a 1,000-character step at 200% text size scrolls while the controls stay put', async ({ page }) => {

@@ -20,9 +20,13 @@ export function waitUntilListening(page) {
   return page.waitForFunction(() => globalThis.cookingStandIns.sayPhrase)
 }
 
-export async function sayPhrase(page, phrase) {
-  await waitUntilListening(page)
-  await page.evaluate(transcript => globalThis.cookingStandIns.sayPhrase(transcript), phrase)
+/** Waits and speaks in one call, because the app can stop listening between two. */
+export function sayPhrase(page, phrase) {
+  return page.waitForFunction(transcript => {
+    const emitPhrase = globalThis.cookingStandIns.sayPhrase
+    emitPhrase?.(transcript)
+    return Boolean(emitPhrase)
+  }, phrase)
 }
 
 /** Launches the app and continues a recipe, by default Mongolian Beef, from Home. */

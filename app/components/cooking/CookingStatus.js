@@ -74,7 +74,12 @@ export function CookingStatus({ session, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  status: { minHeight: sizes.touchTarget + spacing.sm, justifyContent: 'center', padding: spacing.xs },
+  status: {
+    minHeight: sizes.touchTarget + spacing.md,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   hintText: { flexShrink: 1 },
 })

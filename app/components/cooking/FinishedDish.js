@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.sm,
   },
   photo: { marginBottom: spacing.gutter, borderRadius: radii.round },
 })

@@ -27,6 +27,7 @@ function getTextStyle(textLength, windowHeight) {
 export function StepContent({ sentences, activeSentenceIndex, isRead, notice, children }) {
   const scrollRef = useRef(null)
   const [textLayout, setTextLayout] = useState({ y: 0, height: 0 })
+  const [contentHeight, setContentHeight] = useState(0)
   const { height: windowHeight, fontScale } = useWindowDimensions()
   const animated = !useReducedMotion()
 
@@ -39,13 +40,19 @@ export function StepContent({ sentences, activeSentenceIndex, isRead, notice, ch
     if (hasActiveSentence) {
       scrollRef.current.scrollTo({ y: sentenceY, animated })
     } else if (isRead) {
+      // Also when contentHeight changes, because a timer is taller than the button that it replaces.
       scrollRef.current.scrollToEnd({ animated })
     }
-  }, [hasActiveSentence, sentenceY, isRead, animated])
+  }, [hasActiveSentence, sentenceY, isRead, contentHeight, animated])
 
   return (
     <View style={styles.container}>
-      <ScrollView ref={scrollRef} indicatorStyle='white' contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollRef}
+        indicatorStyle='white'
+        contentContainerStyle={styles.content}
+        onContentSizeChange={(width, height) => setContentHeight(height)}
+      >
         {notice}
         <Text
           variant='step'

@@ -14,7 +14,7 @@ const DESCRIPTION_BY_STATUS = {
   modelMissing: 'Your phone needs its English (US) speech pack to listen offline.',
   moduleMissing: 'This build of Braise has no speech recognition. Install the full app to use them.',
   systemTooOld: 'They need Android 13 or later.',
-  unsupported: 'This phone can’t recognize speech offline.',
+  unsupported: 'This phone can’t recognize speech offline, or its dictation is turned off.',
   screenReaderEnabled: 'Off while a screen reader is on, since its voice could trigger them.',
 }
 

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { formatTimerSource } from '../../domain/cooking/timerText'
 import { useTimerDisplay } from '../../hooks/timers/useTimerDisplay'
 import { useTimers } from '../../hooks/timers/useTimers'
@@ -10,6 +10,9 @@ import { IconButton } from '../core/IconButton'
 import { Text } from '../core/Text'
 import { TextButton } from '../core/TextButton'
 import { ClockText } from './ClockText'
+
+// At a font scale of 1. With less room than this for the text, the buttons wrap below it.
+const MIN_TEXT_WIDTH = 96
 
 const LIGHT_PALETTE = {
   card: colors.surface,
@@ -63,12 +66,18 @@ function TimerButtons({ timer, name, status, palette }) {
 /** A timer and its controls. With isInStep it is dark and does not name its recipe. */
 export function TimerCard({ timer, isInStep = false }) {
   const { status, name, clockText, description } = useTimerDisplay(timer)
+  const minWidth = MIN_TEXT_WIDTH * useWindowDimensions().fontScale
   const palette = isInStep ? DARK_PALETTE : LIGHT_PALETTE
   const clockColor = { running: palette.text, paused: palette.mutedText, expired: palette.accent }[status]
 
   return (
     <Card style={[styles.card, { backgroundColor: palette.card }]}>
-      <View accessible role='timer' aria-label={`${description} ${formatTimerSource(timer)}`} style={styles.text}>
+      <View
+        accessible
+        role='timer'
+        aria-label={`${description} ${formatTimerSource(timer)}`}
+        style={[styles.text, { flexBasis: minWidth }]}
+      >
         <Text variant='label' color={palette.accent}>
           {status === 'paused' ? `${name} · paused` : name}
         </Text>
@@ -87,8 +96,15 @@ export function TimerCard({ timer, isInStep = false }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.md, paddingVertical: 10 },
-  text: { flex: 1 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
   clock: { fontSize: 26, lineHeight: 32 },
   buttons: { flexDirection: 'row', gap: spacing.xs },
   extendButton: { paddingHorizontal: spacing.xs, borderRadius: radii.round },

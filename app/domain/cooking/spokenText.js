@@ -27,6 +27,8 @@ const STEP_UNITS = [
 const TEMPERATURE_SUFFIX = /(?:(?<=\d) ?[°º] ?|(?<=\d) degrees |(?<=\d{3}) ?)([CF])\b/gi
 // The hyphen of "1-1/2" joins a mixed number.
 const RANGE_DASH = /(?<=\p{N}) ?[-–—] ?(?!\d\/)(?=\p{N})/gu
+// The position before the minutes of "1h30".
+const COMPACT_MINUTES_START = /(?<=\dh)(?=\d)/gi
 // A length before a noun is singular: "2 cm cubes", but "2 cm thick".
 const PLURAL_ENDING_BEFORE_NOUN = /(?<=\d (?:centi|milli)meter)s(?= \w+(?<!s)s\b)|(?<=\d inch)es(?= \w+(?<!s)s\b)/g
 const NUMERAL_AND_WORD = new RegExp(String.raw`(${NUMERAL})( ?\p{L}+)?`, 'gu')
@@ -75,6 +77,7 @@ export function formatSpokenText(text, units) {
   return text
     .replace(TEMPERATURE_SUFFIX, (match, symbol) => ` degrees ${SCALE_NAMES[symbol.toUpperCase()]}`)
     .replace(RANGE_DASH, ' to ')
+    .replace(COMPACT_MINUTES_START, ' ')
     .replace(NUMERAL_AND_WORD, (match, numeral, followingText = '') =>
       spellAmount(numeral, followingText, measureUnits),
     )

@@ -9,7 +9,7 @@ const REST_SYNONYMS = ['leave', 'sit', 'stand']
 
 // Only a word that opens a clause counts, which excludes "the rest" and "with brown sugar".
 const IMPERATIVE_VERB = new RegExp(
-  String.raw`(?:^|[,;] |\b(?:and|then|to|let(?: the \w+)?|it|them|\w+ly) )(${VERBS.join('|')})(?![\w-]| (?:sugar|rice|beef))`,
+  String.raw`(?:^(?:\d+[.)] )?|[,;] |\b(?:and|then|to|let(?: the \w+)?|it|them|\w+ly) )(${VERBS.join('|')})(?![\w-]| (?:sugar|rice|beef))`,
   'gi',
 )
 

@@ -63,6 +63,7 @@ test.each([
   ['Toss with the salt and leave for 10 minutes.', 'rest'],
   ['Let the bowls rest for 3 minutes.', 'rest'],
   ['Beat the rest of the butter and brown sugar for 3 minutes.', 'beat'],
+  ['1. Sear for 2 minutes.', 'sear'],
   ['Sear the beef. Let the pressure fall, about 15 minutes.', null],
 ])('names the timer of "%s" %s', (text, expectedVerb) => {
   expect(findDurations(text)[0].verb).toBe(expectedVerb)

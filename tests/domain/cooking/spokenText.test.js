@@ -2,6 +2,7 @@ import { formatSpokenText } from '../../../app/domain/cooking/spokenText'
 import { catalog } from '../../support/catalog'
 
 test.each([
+  ['1h30', '1 hour 30'],
   ['1½ tbsp', 'one and a half tablespoons'],
   ['1 1/2 cups', 'one and a half cups'],
   ['1-1/2 lbs', 'one and a half pounds'],
