@@ -1,9 +1,11 @@
 import { indexById } from '../catalog'
+import { removeAmount } from '../removeAmount'
 import { suggestIngredients } from '../search/suggestions'
 
 /** @typedef {{ text: string, suggestions: ReturnType<typeof suggestIngredients> }} TypedName */
 
-const NAME_SEPARATOR = /[,;&]| and /i
+// A comma between two digits is a decimal mark.
+const NAME_SEPARATOR = /(?<!\d),|,(?!\d)|[;&]| and /i
 
 /**
  * @param {string} text One name, or several, as in "beef, onion and garlic".
@@ -12,7 +14,7 @@ const NAME_SEPARATOR = /[,;&]| and /i
 export function parseTypedNames(searchIndex, text) {
   const names = text.split(NAME_SEPARATOR).flatMap(name => name.trim() || [])
   return names.map(name => {
-    const suggestions = suggestIngredients(searchIndex, name)
+    const suggestions = suggestIngredients(searchIndex, removeAmount(name))
     return { text: name, suggestions: names.length === 1 ? suggestions : suggestions.slice(0, 1) }
   })
 }

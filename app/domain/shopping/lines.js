@@ -1,5 +1,8 @@
+import { memoizeByCatalog } from '../memoizeByCatalog'
 import { WHOLE_UNIT_ID } from '../quantity/formatAmount'
 import { formatIngredientRow } from '../quantity/formatIngredientRow'
+import { removeAmount } from '../removeAmount'
+import { splitWords } from '../search/words'
 
 /**
  * @typedef {object} RecipeQuantity What one recipe contributes to a line.
@@ -20,8 +23,9 @@ import { formatIngredientRow } from '../quantity/formatIngredientRow'
  */
 
 export const DEFAULT_AISLE_ID = 'other'
+/** Holds the water, salt and pepper of recipes, so that "5 L water" is not listed among the drinks to buy. */
+export const STAPLES_AISLE = { id: 'staples', name: 'Probably at home' }
 export const MAX_LABEL_LENGTH = 100
-const LEADING_AMOUNT = /^[\p{N}.,/]+ ?(x|g|kg|ml|l|oz|lbs?)? /u
 
 export function isTextLine(line) {
   return line.recipeQuantities.length === 0
@@ -34,6 +38,10 @@ export function getRecipeLines(lines, recipeId) {
 /** @returns {number | null} Null when no element of recipeQuantities has a quantity. */
 export function sumQuantities(recipeQuantities) {
   return recipeQuantities.reduce((total, { quantity }) => (quantity === null ? total : (total ?? 0) + quantity), null)
+}
+
+function getAisleId(ingredient) {
+  return ingredient?.isStaple ? STAPLES_AISLE.id : (ingredient?.aisle ?? DEFAULT_AISLE_ID)
 }
 
 /** A community row with no ingredientId is free text, so its id is unique to its recipe. */
@@ -63,7 +71,7 @@ export function createRecipeLines(
       id: getLineId(recipe, row, unit),
       ingredientId: row.ingredientId,
       label: formatIngredientRow({ ...row, quantity }, { catalog, unitSystem: 'metric' }).name,
-      aisle: catalog.ingredientsById.get(row.ingredientId)?.aisle ?? DEFAULT_AISLE_ID,
+      aisle: getAisleId(catalog.ingredientsById.get(row.ingredientId)),
       unit,
       checked: false,
       recipeQuantities: [{ ...source, quantity }],
@@ -71,13 +79,16 @@ export function createRecipeLines(
   })
 }
 
-function findAisleId(label, ingredients) {
-  const typedName = label.toLowerCase().replace(LEADING_AMOUNT, '')
-  const ingredient = ingredients.find(({ name, pluralName, aliases }) =>
-    [name, pluralName, ...aliases].some(knownName => knownName.toLowerCase() === typedName),
-  )
-  return ingredient?.aisle ?? DEFAULT_AISLE_ID
+function normalizeName(name) {
+  return splitWords(name).join(' ')
 }
+
+const getAisleIdsByName = memoizeByCatalog(({ ingredients }) => {
+  const entries = ingredients.flatMap(({ name, pluralName, aliases, aisle }) =>
+    [name, pluralName, ...aliases].map(knownName => [normalizeName(knownName), aisle]),
+  )
+  return new Map(entries)
+})
 
 /**
  * @param {string} text Not blank.
@@ -85,7 +96,7 @@ function findAisleId(label, ingredients) {
  */
 export function createTextLine(text, { id, catalog }) {
   const label = text.trim().replace(/\s+/g, ' ')
-  const aisle = findAisleId(label, catalog.ingredients)
+  const aisle = getAisleIdsByName(catalog).get(normalizeName(removeAmount(label))) ?? DEFAULT_AISLE_ID
   return { id, ingredientId: null, label, aisle, unit: null, checked: false, recipeQuantities: [] }
 }
 

@@ -26,14 +26,26 @@ function addRecipeQuantity(recipeQuantities, addition) {
   return recipeQuantities.map(recipeQuantity => (recipeQuantity === existing ? sum : recipeQuantity))
 }
 
+/** A line goes after the last line of its ingredient, so that "40 g ginger" and "1 tbsp ginger" are adjacent. */
+function getInsertionIndex(lines, { ingredientId }) {
+  const siblingIndex = ingredientId === null ? -1 : lines.findLastIndex(line => line.ingredientId === ingredientId)
+  return siblingIndex === -1 ? lines.length : siblingIndex + 1
+}
+
 function mergeLines(lines, newLines) {
+  const orderedLines = [...lines]
   const linesById = indexById(lines)
   for (const newLine of newLines) {
-    const line = linesById.get(newLine.id) ?? { ...newLine, recipeQuantities: [] }
-    const recipeQuantities = newLine.recipeQuantities.reduce(addRecipeQuantity, line.recipeQuantities)
-    linesById.set(line.id, { ...line, recipeQuantities })
+    const line = linesById.get(newLine.id)
+    if (line) {
+      const recipeQuantities = newLine.recipeQuantities.reduce(addRecipeQuantity, line.recipeQuantities)
+      linesById.set(line.id, { ...line, recipeQuantities })
+    } else {
+      linesById.set(newLine.id, newLine)
+      orderedLines.splice(getInsertionIndex(orderedLines, newLine), 0, newLine)
+    }
   }
-  return [...linesById.values()]
+  return orderedLines.map(({ id }) => linesById.get(id))
 }
 
 function uncheckIncreasedLines(lines, previousLines) {
@@ -44,7 +56,7 @@ function uncheckIncreasedLines(lines, previousLines) {
 }
 
 /**
- * Appends newLines, adding the quantities of lines with equal ids. A checked line whose total increases is unchecked.
+ * Inserts newLines, adding the quantities of lines with equal ids. A checked line whose total increases is unchecked.
  *
  * @param {import('./lines').ShoppingLine[]} lines
  * @param {import('./lines').ShoppingLine[]} newLines Unchecked.

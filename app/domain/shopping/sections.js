@@ -1,5 +1,5 @@
 import { groupByKeys } from '../groupByKeys'
-import { DEFAULT_AISLE_ID, isTextLine } from './lines'
+import { DEFAULT_AISLE_ID, isTextLine, STAPLES_AISLE } from './lines'
 
 /**
  * @typedef {object} ShoppingSection
@@ -26,8 +26,9 @@ function hasLines(section) {
   return section.lines.length > 0
 }
 
-/** @returns {ShoppingSection[]} In the order of aisles. */
-export function groupByAisle(lines, aisles) {
+/** @returns {ShoppingSection[]} In the order of catalogAisles, then the staples. */
+export function groupByAisle(lines, catalogAisles) {
+  const aisles = [...catalogAisles, STAPLES_AISLE]
   const aisleIds = new Set(aisles.map(aisle => aisle.id))
   const linesByAisleId = groupByKeys(lines, line => [aisleIds.has(line.aisle) ? line.aisle : DEFAULT_AISLE_ID])
   return aisles

@@ -9,6 +9,7 @@ test.each([
   [' Spring Onions, ', ['scallion']],
   ['beef, onion and garlic', ['beef', 'onion', 'garlic']],
   ['eggs; egg & rice', ['egg', 'rice']],
+  ['6 eggs,1,5 kg potatoes', ['egg', 'potato']],
   [' , ', []],
 ])('the best suggestions for "%s" are %j', (text, expectedIds) => {
   const suggestions = listSuggestions(parseTypedNames(searchIndex, text), 1)

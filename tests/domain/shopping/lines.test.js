@@ -28,7 +28,7 @@ describe('createTextLine', () => {
     ['Milk', 'dairy'],
     ['2 lemons', 'produce'],
     ['500g mince', 'meat'],
-    ['1.5 l milk', 'dairy'],
+    ['jalapenos', 'produce'],
     ['baby oil', 'other'],
     ['Paper towels', 'other'],
   ])('assigns "%s" to the aisle %s', (text, expectedAisle) => {

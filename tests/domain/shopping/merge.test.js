@@ -58,6 +58,13 @@ describe('addLines', () => {
     expect(formatLines(buildShoppingList(recipe))).toEqual(['4 tbsp soy sauce'])
   })
 
+  test('lists two units of one ingredient on adjacent lines', () => {
+    const pho = buildRecipeWith('Pho', [40, 'g', 'ginger'], [1, 'whole', 'lime'])
+    const curry = buildRecipeWith('Curry', [1, 'whole', 'onion'], [1, 'tbsp', 'ginger'])
+
+    expect(formatLines(buildShoppingList(pho, curry))).toEqual(['40 g ginger', '1 tbsp ginger', '1 lime', '1 onion'])
+  })
+
   test('rounds the total, not each scaled quantity', () => {
     const recipe = buildRecipeWith('Tartare', [500, 'g', 'flank-steak'])
 

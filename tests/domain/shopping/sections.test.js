@@ -23,6 +23,16 @@ describe('groupByAisle', () => {
     ])
   })
 
+  test("lists a recipe's staples last, and a typed staple in its aisle", () => {
+    const broth = buildRecipeWith('Broth', [3, 'l', 'water'], [1, 'tsp', 'salt'])
+    const lines = [...buildShoppingList(broth), buildTextLine('Salt')]
+
+    expect(formatSections(groupByAisle(lines, catalog.aisles))).toEqual([
+      ['Spices', 'Salt'],
+      ['Probably at home', '3 L water', '1 tsp salt'],
+    ])
+  })
+
   test('lists a line under Other when its aisle is no longer in the catalog', () => {
     const lines = [buildTextLine('Salami', { aisle: 'deli' })]
 
