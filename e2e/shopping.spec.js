@@ -60,6 +60,17 @@ test('a swipe removes a row, and Undo restores it', async ({ page }) => {
   await expect(getCheckbox(page, 'Item 2')).toBeInViewport({ ratio: 1 })
 })
 
+test('a row that is recycled after a swipe can be checked', async ({ page }) => {
+  await openShoppingList(page, buildNumberedLines(40))
+  const swipedElement = await getCheckbox(page, 'Item 2').elementHandle()
+  await dragElement(getCheckbox(page, 'Item 2'), { x: -150 })
+  await expect(page.getByText('0 of 39')).toBeVisible()
+
+  await swipedElement.tap()
+
+  await expect(page.getByText('1 of 39')).toBeVisible()
+})
+
 test('a short swipe neither removes nor checks a row', async ({ page }) => {
   await openShoppingList(page, buildNumberedLines(3))
 
@@ -78,6 +89,16 @@ test('a dragged row keeps its new position after a restart', async ({ page }) =>
   await openTab(page, 'Shopping')
 
   await expectRows(page, ['Item 2', 'Item 3', 'Item 1', 'Item 4'])
+})
+
+test('a row dropped at its own index can still be checked', async ({ page }) => {
+  await openShoppingList(page, buildNumberedLines(3))
+
+  await dragElement(getDragHandle(page, 'Item 1'), { y: -ROW_HEIGHT })
+  await expect(page.getByText('Item 1')).toHaveCount(1)
+  await getCheckbox(page, 'Item 1').tap()
+
+  await expect(page.getByText('1 of 3')).toBeVisible()
 })
 
 test('holding a dragged row at the bottom edge scrolls to the end of its section', async ({ page }) => {

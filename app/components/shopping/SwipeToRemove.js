@@ -21,24 +21,40 @@ function renderBackdrop() {
   )
 }
 
-/** @param {{ itemId: string, onRemove: () => Promise<void> }} props itemId changes when the list recycles the row. */
+/**
+ * @param {object} props
+ * @param {string} props.itemId Changes when the list recycles the row.
+ * @param {() => Promise<boolean>} props.onRemove Resolves false after a failed write.
+ */
 export function SwipeToRemove({ itemId, onRemove, children }) {
   const swipeableRef = useRef(null)
   const onRemoveRef = useRef(onRemove)
+  const isSwipedRef = useRef(false)
 
   useLayoutEffect(() => {
     onRemoveRef.current = onRemove
   })
 
   useLayoutEffect(() => {
-    swipeableRef.current.reset()
+    if (isSwipedRef.current) {
+      isSwipedRef.current = false
+      // reset() skips the animation. Only close() disables the tap gesture that would take the next item's presses.
+      swipeableRef.current.reset()
+      swipeableRef.current.close()
+    }
   }, [itemId])
 
-  // A new handler would make the swipeable rebuild its worklets and gestures each time the row is recycled.
+  // New handlers would make the swipeable rebuild its worklets and gestures each time the row is recycled.
+  const handleRelease = useCallback(() => {
+    isSwipedRef.current = true
+  }, [])
+
   const handleOpen = useCallback(async () => {
-    await onRemoveRef.current()
-    // The row is still mounted after a failed write.
-    swipeableRef.current?.close()
+    // This event comes from the UI thread, so it can arrive after the row was recycled for another item.
+    const isRemoved = isSwipedRef.current && (await onRemoveRef.current())
+    if (!isRemoved) {
+      swipeableRef.current?.close()
+    }
   }, [])
 
   return (
@@ -48,6 +64,7 @@ export function SwipeToRemove({ itemId, onRemove, children }) {
       animationOptions={ANIMATION_OPTIONS}
       renderRightActions={renderBackdrop}
       childrenContainerStyle={styles.content}
+      onSwipeableWillOpen={handleRelease}
       onSwipeableOpen={handleOpen}
     >
       {children}

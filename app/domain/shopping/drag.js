@@ -1,5 +1,8 @@
-const SCROLL_STEP_RATIO = 0.25
-const MAX_SCROLL_STEP = 14
+// The scroll speed, in points per second, grows with the distance past the edge up to MAX_OVERSHOOT.
+const MAX_SCROLL_SPEED = 800
+const MAX_OVERSHOOT = 50
+// Bounds the jump after the JavaScript thread was blocked.
+const MAX_FRAME_DURATION_MS = 50
 
 function clampValue(value, min, max) {
   return Math.min(max, Math.max(min, value))
@@ -26,12 +29,17 @@ export function getDragPosition(layouts, sourceIndex, distance) {
 /**
  * @param {number} top The top of the dragged row, relative to the viewport.
  * @param {number} maxTop The largest top at which the whole row is visible.
- * @returns {{ visibleTop: number, scrollStep: number }} scrollStep is the distance to scroll in one frame.
+ * @returns {{ visibleTop: number, overshoot: number }} overshoot is negative above the viewport and positive below it.
  */
 export function clampToViewport(top, maxTop) {
   const visibleTop = clampValue(top, 0, maxTop)
-  const scrollStep = clampValue((top - visibleTop) * SCROLL_STEP_RATIO, -MAX_SCROLL_STEP, MAX_SCROLL_STEP)
-  return { visibleTop, scrollStep }
+  return { visibleTop, overshoot: top - visibleTop }
+}
+
+/** @returns {number} The distance to scroll in one frame, for the same speed at any refresh rate. */
+export function getScrollStep(overshoot, frameDurationMs) {
+  const speed = MAX_SCROLL_SPEED * clampValue(overshoot / MAX_OVERSHOOT, -1, 1)
+  return (speed * Math.min(frameDurationMs, MAX_FRAME_DURATION_MS)) / 1000
 }
 
 /** @returns {number} The vertical offset of the row at rowIndex that opens a gap at targetIndex. */

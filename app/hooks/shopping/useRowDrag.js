@@ -1,7 +1,7 @@
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react'
 import { useSharedValue } from 'react-native-reanimated'
 import { useServices } from '../../context/ServicesContext'
-import { clampToViewport, getDragPosition } from '../../domain/shopping/drag'
+import { clampToViewport, getDragPosition, getScrollStep } from '../../domain/shopping/drag'
 import { useShoppingEdits } from './useShoppingEdits'
 
 function createDrag(list, itemId) {
@@ -61,17 +61,19 @@ export function useRowDrag(listRef, items, bottomClearance) {
       setDrag({ ...dragRef.current })
     }
 
-    function runFrame() {
+    function runFrame(previousTimeMs) {
+      const timeMs = performance.now()
       const list = listRef.current
-      const { targetIndex, scrollOffset, visibleTop, scrollStep } = measureDrag(list, dragRef.current, bottomClearance)
+      const { targetIndex, scrollOffset, visibleTop, overshoot } = measureDrag(list, dragRef.current, bottomClearance)
       overlayTop.set(visibleTop)
-      if (scrollStep !== 0) {
+      if (overshoot !== 0) {
+        const scrollStep = getScrollStep(overshoot, timeMs - previousTimeMs)
         list.scrollToOffset({ offset: scrollOffset + scrollStep, animated: false })
       }
       if (targetIndex !== dragRef.current.targetIndex) {
         publishTarget(targetIndex)
       }
-      frameIdRef.current = requestAnimationFrame(runFrame)
+      frameIdRef.current = requestAnimationFrame(() => runFrame(timeMs))
     }
 
     // handlerTag identifies a gesture, so that a second finger on another row is ignored.
@@ -82,7 +84,7 @@ export function useRowDrag(listRef, items, bottomClearance) {
         if (!dragRef.current) {
           dragRef.current = { ...createDrag(listRef.current, itemId), handlerTag }
           publishTarget(dragRef.current.sourceIndex)
-          runFrame()
+          runFrame(performance.now())
         }
       },
       onUpdate(event) {
@@ -98,7 +100,8 @@ export function useRowDrag(listRef, items, bottomClearance) {
         const { targetIndex } = measureDrag(listRef.current, dragRef.current, bottomClearance)
         stopTracking()
         const { lines } = item.section
-        const isMoved = isCompleted && (await moveLine(lines[sourceIndex].id, lines[targetIndex].id))
+        const hasNewIndex = isCompleted && targetIndex !== sourceIndex
+        const isMoved = hasNewIndex && (await moveLine(lines[sourceIndex].id, lines[targetIndex].id))
         if (!isMoved) {
           setDrag(null)
         }

@@ -26,6 +26,7 @@ export function useShoppingEdits() {
         const undoRemoval = () => updateLines(lines => restoreParts(lines, removedParts))
         showToast(formatMessage(removedParts.length), { label: 'Undo', onPress: undoRemoval })
       }
+      return isSaved
     }
 
     return {
