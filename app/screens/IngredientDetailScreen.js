@@ -7,6 +7,7 @@ import { NutritionCard } from '../components/recipe/NutritionCard'
 import { RelatedRecipes } from '../components/recipe/RelatedRecipes'
 import { TipNote } from '../components/recipe/TipNote'
 import { findRecipesWithIngredient } from '../domain/browsing'
+import { getGenericName } from '../domain/getGenericName'
 import { getTagNames } from '../domain/recipeLabels'
 import { capitalize, formatList } from '../domain/text'
 import { useCatalog } from '../hooks/useCatalog'
@@ -21,7 +22,7 @@ export function IngredientDetailScreen({ route }) {
 
   return (
     <Screen>
-      <Header title={capitalize(ingredient.name)} />
+      <Header title={capitalize(getGenericName(ingredient))} />
       <RelatedRecipes recipes={recipes}>
         {allergenList !== '' && <Notice tone='warning'>Usually contains {allergenList}. Check the label.</Notice>}
         <Section title='Nutrition'>

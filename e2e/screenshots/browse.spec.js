@@ -60,6 +60,8 @@ test('More', async ({ page }) => {
 test('Appliances', async ({ page }) => {
   await openFromMore(page, 'Appliances')
   await captureAllSizes(page, 'appliances')
+  await scrollToElement(page.getByRole('heading', { name: 'Other equipment' }))
+  await captureScreen(page, 'appliances-end')
   await pressButton(page, /^Wok/)
   await captureScreen(page, 'appliance')
 })

@@ -26,6 +26,6 @@ export function PhotoRow({ item, title, accessory, children, ...touchableProps }
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  photo: { width: 112, height: 84, borderRadius: radii.container },
+  photo: { width: '36%', maxWidth: 112, height: 84, borderRadius: radii.container },
   text: { flex: 1, gap: 2 },
 })
