@@ -1,38 +1,32 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useServices } from '../../context/ServicesContext'
 import { formatIngredientRow } from '../../domain/quantity/formatIngredientRow'
 import { getRecipeLines } from '../../domain/shopping/lines'
 import { formatCount } from '../../domain/text'
 import { useFormatOptions } from '../../hooks/shopping/useFormatOptions'
 import { useShoppingAdditions } from '../../hooks/shopping/useShoppingAdditions'
 import { useShoppingLines } from '../../hooks/shopping/useShoppingLines'
-import * as sizes from '../../style/sizes'
-import * as spacing from '../../style/spacing'
 import { Button } from '../core/Button'
-import { CheckMark } from '../core/CheckMark'
+import { CheckboxRow } from '../core/CheckboxRow'
 import { Notice } from '../core/Notice'
 import { RowGroup } from '../core/RowGroup'
 import { Sheet } from '../core/Sheet'
 import { TextButton } from '../core/TextButton'
-import { Touchable } from '../core/Touchable'
 import { useCloseAndRun } from '../core/useCloseAndRun'
 import { ServingsStepper } from '../recipe/ServingsStepper'
 import { AmountText } from './AmountText'
 
-function ChecklistRow({ row, scaleFactor, isChecked, onPress }) {
+function ChecklistRow({ row, scaleFactor, isChecked, onToggle }) {
   const { amount, name } = formatIngredientRow(row, { ...useFormatOptions(), scaleFactor })
   return (
-    <Touchable role='checkbox' aria-checked={isChecked} style={styles.row} onPress={onPress}>
-      <CheckMark isChecked={isChecked} />
-      <AmountText amount={amount} name={name} isDimmed={!isChecked} style={styles.text} />
-    </Touchable>
+    <CheckboxRow isChecked={isChecked} onToggle={onToggle}>
+      <AmountText amount={amount} name={name} isDimmed={!isChecked} />
+    </CheckboxRow>
   )
 }
 
 export function IngredientChecklistSheet({ recipe, initialServings, onClose }) {
   const closeAndRun = useCloseAndRun(onClose)
-  const { haptics } = useServices().adapters
   const { addRecipe } = useShoppingAdditions()
   const isListed = getRecipeLines(useShoppingLines(), recipe.id).length > 0
   const [servings, setServings] = useState(initialServings)
@@ -40,7 +34,6 @@ export function IngredientChecklistSheet({ recipe, initialServings, onClose }) {
   const rows = recipe.ingredients.filter(row => !uncheckedRows.includes(row))
 
   function handleToggle(row) {
-    haptics.signalSelection()
     setUncheckedRows(current => (current.includes(row) ? current.filter(other => other !== row) : [...current, row]))
   }
 
@@ -73,7 +66,7 @@ export function IngredientChecklistSheet({ recipe, initialServings, onClose }) {
             row={row}
             scaleFactor={servings / recipe.servings}
             isChecked={rows.includes(row)}
-            onPress={() => handleToggle(row)}
+            onToggle={() => handleToggle(row)}
           />
         ))}
       </RowGroup>
@@ -83,6 +76,4 @@ export function IngredientChecklistSheet({ recipe, initialServings, onClose }) {
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget },
-  text: { flex: 1, paddingVertical: spacing.sm },
 })
