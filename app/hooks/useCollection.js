@@ -2,6 +2,7 @@ import { useSuspenseQuery } from '@tanstack/react-query'
 import { useCallback } from 'react'
 import { useServices } from '../context/ServicesContext'
 import { useToast } from '../context/ToastContext'
+import { getSaveErrorMessage } from '../domain/getSaveErrorMessage'
 
 /**
  * For a component that changes a collection and does not show it.
@@ -19,8 +20,8 @@ export function useCollectionUpdate(collection) {
       try {
         await collections.update(collection, applyChange)
         return true
-      } catch {
-        showToast('That change wasn’t saved. Check your phone’s free space and try again.')
+      } catch (error) {
+        showToast(getSaveErrorMessage('That change', error))
         return false
       }
     },

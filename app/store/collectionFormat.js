@@ -1,3 +1,8 @@
+import { getByteLength } from './getByteLength'
+
+// Android cannot read a row over about 2 MB, and a collection that outgrew that would be lost whole.
+const MAX_COLLECTION_BYTES = 1_000_000
+
 /**
  * One AsyncStorage key, holding `{ version, data }` as JSON.
  *
@@ -13,12 +18,20 @@
 /** The stored text comes from a later release. It is intact, so it must be neither reset nor overwritten. */
 export class NewerFormatError extends Error {}
 
+class CollectionSizeError extends Error {
+  userMessage = 'There’s no room for more. Remove something you saved and try again.'
+}
+
 export function getStorageKey(collection) {
   return `collection:${collection.name}`
 }
 
 export function serializeCollection(collection, value) {
-  return JSON.stringify({ version: collection.version, data: collection.schema.parse(value) })
+  const text = JSON.stringify({ version: collection.version, data: collection.schema.parse(value) })
+  if (getByteLength(text) > MAX_COLLECTION_BYTES) {
+    throw new CollectionSizeError(`collection "${collection.name}": value is over ${MAX_COLLECTION_BYTES} bytes`)
+  }
+  return text
 }
 
 export function parseCollection({ name, version, schema, migrations = [] }, text) {

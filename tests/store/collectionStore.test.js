@@ -70,6 +70,14 @@ test('refuses a value that it could not read back', async () => {
   expect(storage.rows.get(STORAGE_KEY)).toBe(STORED_TEXT)
 })
 
+test('refuses a value that is too large for one storage row', async () => {
+  const { addNote, readAfterRestart } = createStoreWithText(STORED_TEXT)
+
+  await expect(addNote('牛'.repeat(700_000))).rejects.toThrow('collection "notes": value is over 1000000 bytes')
+
+  await expect(readAfterRestart()).resolves.toEqual(['salt'])
+})
+
 test('sets unparsable text aside before it starts again from empty', async () => {
   const { storage, addNote } = createStoreWithText('{"version":1,"da')
 

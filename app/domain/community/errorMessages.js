@@ -10,11 +10,6 @@ export function getErrorMessage({ code, retryAfterSec, fieldErrors = {}, userMes
   return Object.values(fieldErrors)[0] ?? userMessage
 }
 
-/** @returns {string} The message for a draft or queued recipe that could not be stored. */
-export function getSaveErrorMessage({ userMessage = 'Check your phone’s free space and try again.' }) {
-  return `Your recipe wasn’t saved. ${userMessage}`
-}
-
 /**
  * @param {import('zod').core.$ZodIssue} issue A text that is too short or too long.
  * @param {string} blankMessage

@@ -2,8 +2,8 @@ import debounce from 'lodash.debounce'
 import { useEffect, useMemo, useState } from 'react'
 import { useServices } from '../../context/ServicesContext'
 import { useToast } from '../../context/ToastContext'
-import { getSaveErrorMessage } from '../../domain/community/errorMessages'
 import { applyEdit } from '../../domain/community/outboxItems'
+import { getSaveErrorMessage } from '../../domain/getSaveErrorMessage'
 import { useValuesChange } from './useValuesChange'
 
 const SAVE_DELAY_MS = 400
@@ -27,7 +27,7 @@ export function useAutosave(form, draft) {
         setSaveStatus(item?.status === 'draft' ? 'saved' : 'idle')
       } catch (error) {
         setSaveStatus('failed')
-        showToast(getSaveErrorMessage(error))
+        showToast(getSaveErrorMessage('Your recipe', error))
       }
     }
     return debounce(saveValues, SAVE_DELAY_MS, { maxWait: MAX_SAVE_DELAY_MS })

@@ -3,8 +3,8 @@ import { useEffect, useMemo, useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useServices } from '../../context/ServicesContext'
 import { useToast } from '../../context/ToastContext'
-import { getSaveErrorMessage } from '../../domain/community/errorMessages'
 import { findFirstErrorPath, validateForm } from '../../domain/community/validateForm'
+import { getSaveErrorMessage } from '../../domain/getSaveErrorMessage'
 import { useAutosave } from './useAutosave'
 import { useValuesChange } from './useValuesChange'
 
@@ -47,7 +47,7 @@ export function useContributeForm(draft, onInvalid) {
       adapters.haptics.signalSuccess()
       setIsQueued(true)
     } catch (error) {
-      showToast(getSaveErrorMessage(error))
+      showToast(getSaveErrorMessage('Your recipe', error))
     }
   }
 

@@ -1,20 +1,8 @@
 import { applyRefusal, getPhotoFileNames } from '../../domain/community/outboxItems'
 import { outboxCollection } from '../collections/outbox'
-import { getJsonByteLength } from './getJsonByteLength'
 
-// All items share one row, and a row that Android cannot read would lose every one of them.
-const MAX_OUTBOX_BYTES = 1_000_000
-
-class OutboxSizeError extends Error {
-  userMessage = 'Your drafts hold too much text. Shorten this one or delete another.'
-}
-
-function upsertItem(storedItems, item) {
-  const items = [...storedItems.filter(({ id }) => id !== item.id), item]
-  if (getJsonByteLength(items) > MAX_OUTBOX_BYTES) {
-    throw new OutboxSizeError(`item "${item.id}": the outbox would exceed ${MAX_OUTBOX_BYTES} bytes`)
-  }
-  return items
+function upsertItem(items, item) {
+  return [...items.filter(({ id }) => id !== item.id), item]
 }
 
 /** Stores OutboxItems and their photo files. A file is removed only after the last item that used it is gone. */

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
-import { getJsonByteLength } from './getJsonByteLength'
+import { getByteLength } from '../getByteLength'
 import { ACCOUNT_KEY, createOwnSubmissionsQuery, isPersistedKey, SERVER_KEY } from './serverQueries'
 
 const STORAGE_KEY = 'serverCache'
@@ -10,7 +10,7 @@ const MAX_LIST_BYTES = 400_000
 function truncateList(items) {
   let byteLength = 0
   return items.filter(item => {
-    byteLength += getJsonByteLength(item)
+    byteLength += getByteLength(JSON.stringify(item))
     return byteLength <= MAX_LIST_BYTES
   })
 }
