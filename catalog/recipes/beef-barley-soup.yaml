@@ -4,7 +4,7 @@ description: A day in the slow cooker turns browned chuck, pearl barley and swee
 cuisine: american
 servings: 6
 timeMin: 465
-cookware: [6 l slow cooker, 30 cm skillet]
+cookware: [6 L slow cooker, 30 cm skillet]
 applianceIds: [slow-cooker, skillet]
 tasteTags: [savory]
 courseTags: [soup, main]

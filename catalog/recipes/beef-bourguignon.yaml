@@ -4,7 +4,7 @@ description: Burgundy's great stew braises beef and bacon in red wine and finish
 cuisine: french
 servings: 6
 timeMin: 240
-cookware: [6 l Dutch oven, 30 cm skillet]
+cookware: [6 L Dutch oven, 30 cm skillet]
 applianceIds: [dutch-oven, oven, skillet]
 tasteTags: [savory]
 courseTags: [main]

@@ -4,7 +4,7 @@ description: Chuck and potatoes simmer until spoon-tender in a warmly spiced gra
 cuisine: indian
 servings: 6
 timeMin: 160
-cookware: [5 l Dutch oven]
+cookware: [5 L Dutch oven]
 applianceIds: [dutch-oven]
 tasteTags: [spicy, savory]
 courseTags: [main]

@@ -4,7 +4,7 @@ description: Flaky baked turnovers, two for each person, hold cumin-scented beef
 cuisine: argentine
 servings: 8
 timeMin: 150
-cookware: [30 cm skillet, 46 × 33 cm sheet pan, 1 l saucepan, 12 cm round cutter, rolling pin]
+cookware: [30 cm skillet, 46 × 33 cm sheet pan, 1 L saucepan, 12 cm round cutter, rolling pin]
 applianceIds: [oven, skillet, saucepan]
 tasteTags: [savory]
 courseTags: [starter]

@@ -4,7 +4,7 @@ description: Roughened potatoes roast in sizzling beef fat and rosemary until th
 cuisine: british
 servings: 6
 timeMin: 90
-cookware: [40 × 30 cm enameled metal baking dish, 4 l saucepan]
+cookware: [40 × 30 cm enameled metal baking dish, 4 L saucepan]
 applianceIds: [oven, baking-dish, saucepan]
 tasteTags: [savory, salty]
 courseTags: [side]

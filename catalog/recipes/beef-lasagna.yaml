@@ -4,7 +4,7 @@ description: Layers of slow-simmered meat sauce, béchamel and pasta bake under 
 cuisine: italian
 servings: 8
 timeMin: 165
-cookware: [deep 33 × 23 cm baking dish, 5 l Dutch oven, 2 l saucepan]
+cookware: [deep 33 × 23 cm baking dish, 5 L Dutch oven, 2 L saucepan]
 applianceIds: [oven, baking-dish, dutch-oven, saucepan]
 tasteTags: [savory]
 courseTags: [main]

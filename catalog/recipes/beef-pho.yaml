@@ -4,7 +4,7 @@ description: A clear bone broth scented with charred ginger and star anise is la
 cuisine: vietnamese
 servings: 6
 timeMin: 330
-cookware: [8 l stockpot, 30 cm cast-iron skillet, 4 l saucepan, fine strainer]
+cookware: [8 L stockpot, 30 cm cast-iron skillet, 4 L saucepan, fine strainer]
 applianceIds: [stockpot, skillet, saucepan]
 tasteTags: [savory, fresh]
 courseTags: [soup, main]

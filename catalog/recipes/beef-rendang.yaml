@@ -4,7 +4,7 @@ description: Beef simmers in coconut milk and pounded spices until the liquid is
 cuisine: indonesian
 servings: 6
 timeMin: 220
-cookware: [5 l Dutch oven, 1.5 l blender, mortar and pestle]
+cookware: [5 L Dutch oven, 1.5 L blender, mortar and pestle]
 applianceIds: [dutch-oven]
 tasteTags: [spicy, savory]
 courseTags: [main]

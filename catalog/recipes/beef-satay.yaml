@@ -5,7 +5,7 @@ cuisine: indonesian
 servings: 6
 timeMin: 105
 cookware:
-  [57 cm charcoal or gas grill, 20 cm bamboo skewers, 1 l saucepan, small food processor, instant-read thermometer]
+  [57 cm charcoal or gas grill, 20 cm bamboo skewers, 1 L saucepan, small food processor, instant-read thermometer]
 applianceIds: [grill, saucepan]
 tasteTags: [sweet, savory, smoky]
 courseTags: [starter]

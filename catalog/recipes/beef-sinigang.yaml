@@ -4,7 +4,7 @@ description: Tender beef, daikon and greens fill a bracingly sour tamarind broth
 cuisine: filipino
 servings: 6
 timeMin: 100
-cookware: [6 l pressure cooker]
+cookware: [6 L pressure cooker]
 applianceIds: [pressure-cooker]
 tasteTags: [sour, savory]
 courseTags: [soup, main]

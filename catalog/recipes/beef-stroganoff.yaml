@@ -4,7 +4,7 @@ description: Quickly seared steak and golden mushrooms are folded into a tangy s
 cuisine: russian
 servings: 4
 timeMin: 45
-cookware: [30 cm skillet, 6 l stockpot]
+cookware: [30 cm skillet, 6 L stockpot]
 applianceIds: [skillet, stockpot]
 tasteTags: [savory]
 courseTags: [main]

@@ -4,7 +4,7 @@ description: Gently spiced beef is braised with honeyed apricots and served over
 cuisine: moroccan
 servings: 6
 timeMin: 195
-cookware: [5 l Dutch oven, 2 l saucepan with lid]
+cookware: [5 L Dutch oven, 2 L saucepan with lid]
 applianceIds: [dutch-oven, saucepan]
 tasteTags: [sweet, savory]
 courseTags: [main]

@@ -4,7 +4,7 @@ description: Soft corn dough is wrapped around shredded beef in a mellow red chi
 cuisine: mexican
 servings: 6
 timeMin: 225
-cookware: [6 l pressure cooker, deep 28 cm steamer, 1.5 l blender, electric mixer]
+cookware: [6 L pressure cooker, deep 28 cm steamer, 1.5 L blender, electric mixer]
 applianceIds: [pressure-cooker, steamer]
 tasteTags: [savory, spicy, smoky]
 courseTags: [main]

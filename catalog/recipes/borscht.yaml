@@ -4,7 +4,7 @@ description: This ruby soup of beef, beets and cabbage balances sweet with sour 
 cuisine: ukrainian
 servings: 6
 timeMin: 160
-cookware: [6 l stockpot, 30 cm skillet]
+cookware: [6 L stockpot, 30 cm skillet]
 applianceIds: [stockpot, skillet]
 tasteTags: [sour, savory]
 courseTags: [soup, main]

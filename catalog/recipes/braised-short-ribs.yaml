@@ -4,7 +4,7 @@ description: Bone-in ribs braise in red wine until they barely hold together, th
 cuisine: american
 servings: 6
 timeMin: 245
-cookware: [6 l Dutch oven, 4 l saucepan, fine strainer, potato masher]
+cookware: [6 L Dutch oven, 4 L saucepan, fine strainer, potato masher]
 applianceIds: [dutch-oven, oven, saucepan]
 tasteTags: [savory]
 courseTags: [main]

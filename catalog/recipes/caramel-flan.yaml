@@ -8,7 +8,7 @@ cookware:
   [
     '20 cm round solid cake pan, 6 cm deep',
     33 × 23 cm baking dish,
-    1 l saucepan,
+    1 L saucepan,
     fine strainer,
     instant-read thermometer,
   ]

@@ -4,7 +4,7 @@ description: A thick, smoky pot of ground beef and kidney beans comes topped wit
 cuisine: tex-mex
 servings: 6
 timeMin: 105
-cookware: [5 l Dutch oven]
+cookware: [5 L Dutch oven]
 applianceIds: [dutch-oven]
 tasteTags: [spicy, smoky, savory]
 courseTags: [main]

@@ -4,7 +4,7 @@ description: Potatoes and salty corned beef are pressed into a hot skillet until
 cuisine: american
 servings: 4
 timeMin: 45
-cookware: [30 cm cast-iron skillet with lid, 3 l saucepan]
+cookware: [30 cm cast-iron skillet with lid, 3 L saucepan]
 applianceIds: [skillet, saucepan]
 tasteTags: [salty, savory]
 courseTags: [main]

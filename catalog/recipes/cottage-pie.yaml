@@ -4,7 +4,7 @@ description: Ground beef, carrots and peas in a rich gravy bake under ridges of 
 cuisine: british
 servings: 6
 timeMin: 110
-cookware: [33 × 23 cm baking dish, deep 30 cm skillet, 4 l saucepan, potato masher]
+cookware: [33 × 23 cm baking dish, deep 30 cm skillet, 4 L saucepan, potato masher]
 applianceIds: [oven, baking-dish, skillet, saucepan]
 tasteTags: [savory]
 courseTags: [main]

@@ -4,7 +4,7 @@ description: Green beans blister in the air fryer while garlic and almonds toast
 cuisine: french
 servings: 4
 timeMin: 25
-cookware: [5 l air fryer, 20 cm skillet]
+cookware: [5 L air fryer, 20 cm skillet]
 applianceIds: [air-fryer, skillet]
 tasteTags: [fresh, savory]
 courseTags: [side]

@@ -4,7 +4,7 @@ description: Shaved beef and soft onions simmer in a sweet soy broth that soaks 
 cuisine: japanese
 servings: 4
 timeMin: 40
-cookware: [28 cm skillet, 2 l saucepan with lid]
+cookware: [28 cm skillet, 2 L saucepan with lid]
 applianceIds: [skillet, saucepan]
 tasteTags: [sweet, savory, salty]
 courseTags: [main]

@@ -4,7 +4,7 @@ description: The herdsman's soup of beef, potatoes and peppers takes its deep re
 cuisine: hungarian
 servings: 6
 timeMin: 170
-cookware: [6 l Dutch oven]
+cookware: [6 L Dutch oven]
 applianceIds: [dutch-oven]
 tasteTags: [savory]
 courseTags: [soup, main]

@@ -4,7 +4,7 @@ description: Lima's favorite stir-fry sears steak with red onion, tomato and aj√
 cuisine: peruvian
 servings: 4
 timeMin: 45
-cookware: [35 cm wok, 5 l air fryer, 2 l saucepan with lid]
+cookware: [35 cm wok, 5 L air fryer, 2 L saucepan with lid]
 applianceIds: [wok, air-fryer, saucepan]
 tasteTags: [savory, sour]
 courseTags: [main]

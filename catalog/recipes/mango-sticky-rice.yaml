@@ -4,7 +4,7 @@ description: Warm steamed rice drinks up sweet, lightly salted coconut milk and 
 cuisine: thai
 servings: 4
 timeMin: 310
-cookware: [25 cm steamer, 1 l saucepan, cheesecloth]
+cookware: [25 cm steamer, 1 L saucepan, cheesecloth]
 applianceIds: [steamer, saucepan]
 tasteTags: [sweet, fresh]
 courseTags: [dessert]

@@ -4,7 +4,7 @@ description: Buttery star-topped tarts, one for each person, are filled the old 
 cuisine: british
 servings: 12
 timeMin: 150
-cookware: [12-cup muffin pan, 2 l saucepan, 9 cm fluted cutter, 6 cm star cutter, rolling pin]
+cookware: [12-cup muffin pan, 2 L saucepan, 9 cm fluted cutter, 6 cm star cutter, rolling pin]
 applianceIds: [oven, saucepan]
 tasteTags: [sweet]
 courseTags: [dessert]

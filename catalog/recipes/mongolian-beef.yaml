@@ -4,7 +4,7 @@ description: Crisp-edged flank steak and plenty of scallions in a sticky soy and
 cuisine: chinese-american
 servings: 4
 timeMin: 30
-cookware: [35 cm wok, 2 l saucepan with lid]
+cookware: [35 cm wok, 2 L saucepan with lid]
 applianceIds: [wok, saucepan]
 tasteTags: [sweet, salty, savory]
 courseTags: [main]

@@ -4,7 +4,7 @@ description: Crunchy fried steak is tossed in a bittersweet glaze of fresh orang
 cuisine: chinese-american
 servings: 4
 timeMin: 50
-cookware: [35 cm wok, 30 cm wire rack, deep-frying thermometer, 2 l pot for the used oil]
+cookware: [35 cm wok, 30 cm wire rack, deep-frying thermometer, 2 L pot for the used oil]
 applianceIds: [wok]
 tasteTags: [sweet, sour, spicy]
 courseTags: [main]

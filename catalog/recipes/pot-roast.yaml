@@ -4,7 +4,7 @@ description: A whole chuck roast cooks all day with carrots and baby potatoes, u
 cuisine: american
 servings: 6
 timeMin: 530
-cookware: [6 l slow cooker, 30 cm skillet]
+cookware: [6 L slow cooker, 30 cm skillet]
 applianceIds: [slow-cooker, skillet]
 tasteTags: [savory]
 courseTags: [main]

@@ -4,7 +4,7 @@ description: Flank steak is slow-cooked into long, tender shreds in a tomato sau
 cuisine: cuban
 servings: 6
 timeMin: 540
-cookware: [6 l slow cooker, 30 cm skillet]
+cookware: [6 L slow cooker, 30 cm skillet]
 applianceIds: [slow-cooker, skillet]
 tasteTags: [savory]
 courseTags: [main]

@@ -4,7 +4,7 @@ description: Cracked cucumbers soak up a dressing of garlic, black vinegar and c
 cuisine: chinese
 servings: 4
 timeMin: 25
-cookware: [3 l mixing bowl, 24 cm colander, rolling pin]
+cookware: [3 L mixing bowl, 24 cm colander, rolling pin]
 applianceIds: []
 tasteTags: [fresh, sour, spicy]
 courseTags: [salad, side, starter]

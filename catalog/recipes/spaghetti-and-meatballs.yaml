@@ -4,7 +4,7 @@ description: Soft Parmesan meatballs brown in the air fryer, then finish in a si
 cuisine: italian-american
 servings: 6
 timeMin: 70
-cookware: [5 l air fryer, 5 l Dutch oven, 6 l stockpot, instant-read thermometer]
+cookware: [5 L air fryer, 5 L Dutch oven, 6 L stockpot, instant-read thermometer]
 applianceIds: [air-fryer, dutch-oven, stockpot]
 tasteTags: [savory]
 courseTags: [main]

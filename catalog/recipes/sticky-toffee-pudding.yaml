@@ -4,7 +4,7 @@ description: A dark, tender date sponge is soaked in hot toffee sauce and topped
 cuisine: british
 servings: 9
 timeMin: 85
-cookware: [20 cm square baking dish, 2 l saucepan, electric mixer]
+cookware: [20 cm square baking dish, 2 L saucepan, electric mixer]
 applianceIds: [oven, baking-dish, saucepan]
 tasteTags: [sweet]
 courseTags: [dessert]

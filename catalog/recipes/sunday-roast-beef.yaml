@@ -4,7 +4,7 @@ description: A mustard and rosemary crusted roast is carved thin and served with
 cuisine: british
 servings: 6
 timeMin: 170
-cookware: [40 × 30 cm flameproof roasting pan, 4 l saucepan, instant-read thermometer]
+cookware: [40 × 30 cm flameproof roasting pan, 4 L saucepan, instant-read thermometer]
 applianceIds: [oven, saucepan]
 tasteTags: [savory]
 courseTags: [main]

@@ -4,7 +4,7 @@ description: Allspice-scented meatballs in cream gravy come with mashed potatoes
 cuisine: swedish
 servings: 6
 timeMin: 80
-cookware: [30 cm skillet, 4 l saucepan, potato masher, instant-read thermometer]
+cookware: [30 cm skillet, 4 L saucepan, potato masher, instant-read thermometer]
 applianceIds: [skillet, saucepan]
 tasteTags: [savory]
 courseTags: [main]

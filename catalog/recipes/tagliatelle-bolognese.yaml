@@ -4,7 +4,7 @@ description: Bologna's meat sauce simmers for hours with milk, wine and a little
 cuisine: italian
 servings: 6
 timeMin: 190
-cookware: [5 l Dutch oven, 6 l stockpot]
+cookware: [5 L Dutch oven, 6 L stockpot]
 applianceIds: [dutch-oven, stockpot]
 tasteTags: [savory]
 courseTags: [main]

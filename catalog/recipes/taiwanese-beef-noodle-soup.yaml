@@ -4,7 +4,7 @@ description: Beef shank turns silky in a dark, spicy soy broth, served over chew
 cuisine: taiwanese
 servings: 6
 timeMin: 150
-cookware: [6 l pressure cooker, 6 l stockpot, fine strainer]
+cookware: [6 L pressure cooker, 6 L stockpot, fine strainer]
 applianceIds: [pressure-cooker, stockpot]
 tasteTags: [spicy, savory, salty]
 courseTags: [soup, main]

@@ -4,7 +4,7 @@ description: Ground beef is stir-fried with pounded garlic, chilies and a heap o
 cuisine: thai
 servings: 4
 timeMin: 30
-cookware: [35 cm wok, 2 l saucepan with lid, mortar and pestle]
+cookware: [35 cm wok, 2 L saucepan with lid, mortar and pestle]
 applianceIds: [wok, saucepan]
 tasteTags: [spicy, salty, savory]
 courseTags: [main]

@@ -4,7 +4,7 @@ description: A rested batter hits smoking-hot beef fat and rises into crisp, hol
 cuisine: british
 servings: 6
 timeMin: 100
-cookware: [12-cup metal muffin pan, 1 l pitcher]
+cookware: [12-cup metal muffin pan, 1 L pitcher]
 applianceIds: [oven]
 tasteTags: [savory]
 courseTags: [side]

@@ -8,7 +8,7 @@ const LENGTHS = /(?<![\d.,/])(\d+(?:[.,]\d+)?(?:(?: ?[-–×x] ?| to | by )\d+(?
 // Before a noun the unit is a modifier, "1-inch cubes"; otherwise it is "2 inches thick".
 const FOLLOWING_NOUN =
   /^ (?!(?:thick|wide|long|high|deep|apart|across|each|of|in|on|at|to|from|with|between|and|or)\b)\p{L}/u
-const LITERS = /(?<=\d) l\b/g
+const LITERS = /(?<=\d) l\b/gi
 
 /** Rounds as a cook measures: to an eighth of an inch below ½ inch, a quarter below 4 inches, and a whole inch above. */
 function formatInches(millimeters) {
@@ -37,7 +37,7 @@ export function convertLengths(text, unitSystem) {
   })
 }
 
-/** A pot's size is nominal and a quart is 0.95 liters, so a 6 l pot is sold as a 6-quart one. */
+/** A pot's size is nominal and a quart is 0.95 liters, so a 6 L pot is sold as a 6-quart one. */
 export function convertCookwareSizes(text, unitSystem) {
   return unitSystem === 'metric' ? text : convertLengths(text, unitSystem).replace(LITERS, '-quart')
 }

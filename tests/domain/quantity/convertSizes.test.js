@@ -14,9 +14,9 @@ test.each([
 })
 
 test('converts the sides and capacity of cookware to US sizes', () => {
-  expect(convertCookwareSizes('33 × 23 cm dish, 6 l Dutch oven', 'us')).toBe('13 × 9-inch dish, 6-quart Dutch oven')
+  expect(convertCookwareSizes('33 × 23 cm dish, 6 L Dutch oven', 'us')).toBe('13 × 9-inch dish, 6-quart Dutch oven')
 })
 
 test('leaves sizes as written in metric units', () => {
-  expect(convertCookwareSizes('30 cm skillet, 6 l pot', 'metric')).toBe('30 cm skillet, 6 l pot')
+  expect(convertCookwareSizes('30 cm skillet, 6 L pot', 'metric')).toBe('30 cm skillet, 6 L pot')
 })
