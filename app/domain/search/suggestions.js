@@ -18,9 +18,15 @@ function countUses(searchIndex, { ingredient }) {
   return ingredient ? listRecipeGroups(searchIndex, ingredient).reduce((sum, { length }) => sum + length, 0) : 0
 }
 
+/** Staples are mass nouns, so "peppers" does not mean black pepper. */
+function isPluralizedStaple({ ingredient, words }, tokens) {
+  return Boolean(ingredient?.isStaple) && tokens.at(-1).text.toLowerCase() === `${words.at(-1)}s`
+}
+
 /** A whole name outranks a part of one; then an own name an alias, a first word a later one, and an allergen the rest. */
 function getNameScore(name, tokens, quality) {
   const criteria = [
+    !isPluralizedStaple(name, tokens),
     isWholeName(name, tokens, quality),
     !name.isAlias,
     tokens[0].qualityByWord.has(name.words[0]),

@@ -16,6 +16,7 @@ test.each([
   ['JALAPENOS', 'jalapeno'],
   ['tomatos', 'tomato'],
   ['garlik', 'garlic'],
+  ['peppers', 'bell-pepper'],
 ])('the first ingredient suggested for "%s" is %s', (text, expectedId) => {
   expect(suggestIngredients(searchIndex, text)[0].id).toBe(expectedId)
 })
