@@ -1,4 +1,4 @@
-import { useQueryErrorResetBoundary } from '@tanstack/react-query'
+import { useQueryClient } from '@tanstack/react-query'
 import { Suspense } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { ErrorState } from './ErrorState'
@@ -6,6 +6,10 @@ import { Header } from './Header'
 import { Screen } from './Screen'
 import { ScrollContent } from './ScrollContent'
 import { Skeleton } from './Skeleton'
+
+function hasFailedFirstRead({ state }) {
+  return state.status === 'error' && state.data === undefined
+}
 
 function FallbackScreen({ exit, children }) {
   return (
@@ -22,7 +26,8 @@ function FallbackScreen({ exit, children }) {
  * @param {{ exit: 'back' | 'none' }} props
  */
 export function LoadBoundary({ exit, children }) {
-  const { reset: resetQueryErrors } = useQueryErrorResetBoundary()
+  const queryClient = useQueryClient()
+  const resetFailedQueries = () => queryClient.resetQueries({ predicate: hasFailedFirstRead })
 
   function renderError({ resetErrorBoundary }) {
     return (
@@ -41,7 +46,7 @@ export function LoadBoundary({ exit, children }) {
   )
 
   return (
-    <ErrorBoundary fallbackRender={renderError} onReset={resetQueryErrors}>
+    <ErrorBoundary fallbackRender={renderError} onReset={resetFailedQueries}>
       <Suspense fallback={skeletonScreen}>{children}</Suspense>
     </ErrorBoundary>
   )
