@@ -1,4 +1,8 @@
-const path = require('node:path')
 const { getDefaultConfig } = require('expo/metro-config')
+const releaseConfig = require('../metro.config')
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] }
+const config = getDefaultConfig(__dirname)
+config.watchFolders = [releaseConfig.projectRoot]
+config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions
+
+module.exports = config

@@ -1,6 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native'
 import { useRef } from 'react'
 import { ContinueCookingCard } from '../components/cooking/ContinueCookingCard'
+import { Deferred } from '../components/core/Deferred'
 import { Header } from '../components/core/Header'
 import { IconButton } from '../components/core/IconButton'
 import { Screen } from '../components/core/Screen'
@@ -47,11 +48,13 @@ export function HomeScreen({ navigation }) {
         <ContinueCookingCard />
         <CategoryRow group='taste' recipes={recipes} accessory={allRecipesLink} />
         <CategoryRow group='course' recipes={recipes} />
-        <CategoryRow group='method' recipes={recipes} />
-        <HiddenRecipesNotice hiddenCount={hiddenCount} />
-        <RecentBookmarks />
-        <CookWithCard />
-        <LatestArticles />
+        <Deferred>
+          <CategoryRow group='method' recipes={recipes} />
+          <HiddenRecipesNotice hiddenCount={hiddenCount} />
+          <RecentBookmarks />
+          <CookWithCard />
+          <LatestArticles />
+        </Deferred>
       </ScrollContent>
     </Screen>
   )

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { RecipeSteps } from '../components/cooking/RecipeSteps'
 import { Button } from '../components/core/Button'
+import { Deferred } from '../components/core/Deferred'
 import { Footer } from '../components/core/Footer'
 import { PhotoPage } from '../components/core/PhotoPage'
 import { Screen } from '../components/core/Screen'
@@ -39,9 +40,11 @@ export function RecipeDetailScreen({ navigation, route }) {
           <AddToShoppingListButton recipe={recipe} servings={servings} style={styles.action} />
           <AddToPlanButton recipe={recipe} servings={servings} style={styles.action} />
         </View>
-        <IngredientList recipe={recipe} servings={servings} onServingsChange={setServings} />
-        <RecipeSteps recipe={recipe} />
-        <IngredientTips recipe={recipe} />
+        <Deferred>
+          <IngredientList recipe={recipe} servings={servings} onServingsChange={setServings} />
+          <RecipeSteps recipe={recipe} />
+          <IngredientTips recipe={recipe} />
+        </Deferred>
       </PhotoPage>
       <Footer>
         <Button icon='volume-high' label='Cook hands-free' onPress={handleCook} />

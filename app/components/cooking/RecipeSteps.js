@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { buildStepSegments } from '../../domain/cooking/stepSegments'
 import { formatSpokenDuration, formatStartLabel } from '../../domain/cooking/timerText'
@@ -35,7 +36,7 @@ function RecipeStep({ stepNumber, segments, onStartTimer }) {
   )
 }
 
-export function RecipeSteps({ recipe }) {
+export const RecipeSteps = memo(function RecipeSteps({ recipe }) {
   const { settings } = useSettings()
   const { startIdleTimer } = useTimers()
   const segmentsByStep = buildStepSegments(recipe, settings.units)
@@ -52,7 +53,7 @@ export function RecipeSteps({ recipe }) {
       ))}
     </Section>
   )
-}
+})
 
 const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: spacing.md },

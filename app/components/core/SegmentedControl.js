@@ -20,7 +20,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             style={[styles.segment, isSelected && styles.selected]}
             onPress={() => onChange(option.value)}
           >
-            <Text variant='caption' isBold={isSelected} isCentered>
+            <Text variant='caption' isBold={isSelected} isCentered maxFontSizeMultiplier={1.5}>
               {option.label}
             </Text>
           </Touchable>

@@ -54,7 +54,7 @@ export function ToastProvider({ children }) {
   return (
     <ToastContext value={showToast}>
       {children}
-      <Toast key={toast.id} {...toast} onDismiss={handleDismiss} />
+      {toast.id > 0 && <Toast key={toast.id} {...toast} onDismiss={handleDismiss} />}
     </ToastContext>
   )
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { listIngredientTips } from '../../domain/browsing'
 import { useCatalog } from '../../hooks/useCatalog'
 import { Section } from '../core/Section'
@@ -7,7 +7,7 @@ import { TipNote } from './TipNote'
 
 const COLLAPSED_TIP_COUNT = 2
 
-export function IngredientTips({ recipe }) {
+export const IngredientTips = memo(function IngredientTips({ recipe }) {
   const tips = listIngredientTips(recipe, useCatalog())
   const [isExpanded, setIsExpanded] = useState(false)
   const shownTips = isExpanded ? tips : tips.slice(0, COLLAPSED_TIP_COUNT)
@@ -25,4 +25,4 @@ export function IngredientTips({ recipe }) {
       )}
     </Section>
   )
-}
+})

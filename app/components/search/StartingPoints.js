@@ -7,6 +7,7 @@ import { useSearchPreviews } from '../../hooks/search/useSearchPreviews'
 import { useCatalog } from '../../hooks/useCatalog'
 import * as spacing from '../../style/spacing'
 import { Chip, ChipGroup } from '../core/Chip'
+import { Deferred } from '../core/Deferred'
 import { ScrollContent } from '../core/ScrollContent'
 import { Section } from '../core/Section'
 import { TextButton } from '../core/TextButton'
@@ -95,7 +96,9 @@ export function StartingPoints({ search, onSubmit }) {
       {search.criteria.searchMode === 'recipe' ? (
         <>
           <ExampleSearches onSubmit={onSubmit} />
-          <CuisineSection facetCounts={search.result.facetCounts} onSubmit={onSubmit} />
+          <Deferred>
+            <CuisineSection facetCounts={search.result.facetCounts} onSubmit={onSubmit} />
+          </Deferred>
         </>
       ) : (
         Object.entries(INGREDIENT_QUERIES).map(([title, queries]) => (
