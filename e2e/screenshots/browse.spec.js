@@ -89,3 +89,15 @@ test('Settings', async ({ page }) => {
   await pressButton(page, 'Check for update')
   await captureScreen(page, 'settings-offline')
 })
+
+test('a list that cannot be read', async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem('collection:pantry', '{"version":99}'))
+  await openFromMore(page, 'Cook With')
+  await captureScreen(page, 'read-error')
+})
+
+test('a list that was damaged', async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem('collection:pantry', 'unparsable'))
+  await openApp(page)
+  await captureScreen(page, 'home-damaged-list')
+})

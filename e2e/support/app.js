@@ -7,11 +7,17 @@ const SMALL_PHONE_INSETS = { top: 20, bottom: 0 }
 
 export { expect }
 
-/** Playwright's test, failing on any uncaught error in the page. */
+/** The browser's own warnings, such as for a socket that is closed while it connects, have no arguments. */
+function isScriptWarning(message) {
+  return message.type() === 'warning' && message.args().length > 0
+}
+
+/** Playwright's test, failing on any uncaught error or warning in the page. */
 export const test = base.extend({
   page: async ({ page }, runTest) => {
     const pageErrors = []
     page.on('pageerror', error => pageErrors.push(error))
+    page.on('console', message => isScriptWarning(message) && pageErrors.push(message.text()))
     await runTest(page)
     expect(pageErrors).toEqual([])
   },

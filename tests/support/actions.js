@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native'
 
-export function pressControl(role, name) {
-  return userEvent.press(screen.getByRole(role, { name }))
+export async function pressControl(role, name) {
+  await userEvent.press(await screen.findByRole(role, { name }))
 }
 
 export function pressButton(name) {

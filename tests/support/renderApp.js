@@ -1,5 +1,5 @@
 import { notifyManager } from '@tanstack/react-query'
-import { renderAsync } from '@testing-library/react-native'
+import { configure, renderAsync } from '@testing-library/react-native'
 import { Animated } from 'react-native'
 import { AppProviders } from '../../app/AppProviders'
 import { RootNavigator } from '../../app/navigation/RootNavigator'
@@ -7,6 +7,9 @@ import { preloadDeviceData } from '../../app/store/preloadDeviceData'
 import { createTestServices } from './services'
 
 const TAB_NAMES = ['Home', 'Search', 'Planner', 'Shopping', 'More']
+
+// The default of 1 s is too short for a whole screen on a busy CI machine.
+configure({ asyncUtilTimeout: 10_000 })
 
 // By default React Query notifies from a timeout, which would fire after act() has returned.
 notifyManager.setScheduler(notify => Promise.resolve().then(notify))
