@@ -16,7 +16,7 @@ module.exports = {
       displayName: 'logic',
       testEnvironment: 'node',
       roots: ['<rootDir>/tests'],
-      testMatch: ['<rootDir>/tests/{api,domain,store}/**/*.test.js'],
+      testMatch: ['<rootDir>/tests/{domain,store}/**/*.test.js'],
       transform: { '\\.js$': 'babel-jest', '\\.webp$': 'jest-expo/src/preset/assetFileTransformer.js' },
     },
     {

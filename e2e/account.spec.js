@@ -1,5 +1,6 @@
-import { buildBookmarks, expect, pressButton, test } from './support/app'
-import { fillRecipe, getField, getVisibleText, openMore, requestCode, restartOnMore } from './support/communityActions'
+import { buildBookmarks } from '../tests/support/factories'
+import { expect, getField, getVisibleText, pressButton, test } from './support/app'
+import { fillRecipe, openMore, requestCode, restartOnMore } from './support/communityActions'
 import { createAccount, createSubmission, fetchSignInCode, fetchSubmissions } from './support/communityApi'
 
 async function openSignIn(page) {

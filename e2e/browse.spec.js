@@ -1,13 +1,5 @@
-import {
-  buildBookmarks,
-  expect,
-  openApp,
-  openBookmarkedRecipe,
-  openTab,
-  pressButton,
-  setAirplaneMode,
-  test,
-} from './support/app'
+import { buildBookmarks } from '../tests/support/factories'
+import { expect, openApp, openBookmarkedRecipe, openTab, pressButton, setAirplaneMode, test } from './support/app'
 
 test.describe('a fresh install in airplane mode', () => {
   test.beforeEach(async ({ page }) => {

@@ -1,5 +1,14 @@
-import { expect, openTab, pressButton, setAirplaneMode, test } from './support/app'
-import { getField, getVisibleText, openMore, restartOnMore, scrollToButton } from './support/communityActions'
+import {
+  expect,
+  getField,
+  getVisibleText,
+  openTab,
+  pressButton,
+  scrollToButton,
+  setAirplaneMode,
+  test,
+} from './support/app'
+import { openMore, restartOnMore } from './support/communityActions'
 import {
   createAccount,
   createSubmission,

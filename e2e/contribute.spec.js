@@ -1,15 +1,6 @@
 import { API_URL } from './support/addresses'
-import { expect, pressButton, setAirplaneMode, test } from './support/app'
-import {
-  choosePhoto,
-  fillRecipe,
-  getField,
-  getVisibleText,
-  openMore,
-  restartOnMore,
-  scrollToButton,
-  signIn,
-} from './support/communityActions'
+import { expect, getField, getVisibleText, pressButton, scrollToButton, setAirplaneMode, test } from './support/app'
+import { choosePhoto, fillRecipe, openMore, restartOnMore, signIn } from './support/communityActions'
 import {
   createAccount,
   createEmail,

@@ -1,6 +1,6 @@
-import { buildCommunityRecipe } from '../tests/support/factories'
-import { buildBookmarks, expect, openApp, openBookmarkedRecipe, pressButton, test } from './support/app'
-import { buildSettings, configureStandIns, continueCooking, readStandIn, sayPhrase } from './support/cooking'
+import { buildBookmarks, buildCommunityRecipe, buildSettings } from '../tests/support/factories'
+import { expect, openApp, openBookmarkedRecipe, pressButton, test } from './support/app'
+import { configureStandIns, continueCooking, readStandIn, sayPhrase } from './support/cooking'
 
 const SMALL_VIEWPORT = { width: 320, height: 568 }
 const bookmarks = buildBookmarks(['mongolian-beef'])

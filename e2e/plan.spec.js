@@ -1,7 +1,8 @@
+import { buildBookmarks } from '../tests/support/factories'
 import { buildMenuPlan } from '../tests/support/planning'
 import {
-  buildBookmarks,
   expect,
+  getCheckbox,
   openApp,
   openBookmarkedRecipe,
   openTab,
@@ -10,7 +11,7 @@ import {
   test,
 } from './support/app'
 import { longPressElement } from './support/gestures'
-import { getCheckbox, MONDAY_NOON, openPlanner, WEEK_PLAN } from './support/planning'
+import { MONDAY_NOON, openPlanner, WEEK_PLAN } from './support/planning'
 
 test.beforeEach(({ page }) => setAirplaneMode(page, true))
 

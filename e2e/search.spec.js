@@ -1,13 +1,5 @@
-import {
-  buildBookmarks,
-  expect,
-  openApp,
-  openBookmarkedRecipe,
-  openTab,
-  pressButton,
-  setAirplaneMode,
-  test,
-} from './support/app'
+import { buildBookmarks } from '../tests/support/factories'
+import { expect, openApp, openBookmarkedRecipe, openTab, pressButton, setAirplaneMode, test } from './support/app'
 
 // Tall enough for the recycling list to render every result at once.
 const FULL_LIST_VIEWPORT = { width: 390, height: 6000 }

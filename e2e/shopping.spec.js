@@ -1,7 +1,8 @@
+import { buildBookmarks } from '../tests/support/factories'
 import { buildCatalogList, buildNumberedLines } from '../tests/support/planning'
 import {
-  buildBookmarks,
   expect,
+  getCheckbox,
   openApp,
   openBookmarkedRecipe,
   openTab,
@@ -10,7 +11,7 @@ import {
   test,
 } from './support/app'
 import { dragElement, startTouch } from './support/gestures'
-import { expectRows, getCheckbox, getDragHandle, openShoppingList, readTopToBottom } from './support/planning'
+import { expectRows, getDragHandle, openShoppingList, readTopToBottom } from './support/planning'
 
 const ROW_HEIGHT = 48
 

@@ -1,6 +1,6 @@
 import { createApiValidator } from '../domain/apiSchemas'
 
-// The server answers only once the mail server has taken the message.
+// The server responds only after the mail server accepts the message.
 const CODE_REQUEST_TIMEOUT_MS = 30_000
 const signInResultValidator = createApiValidator('SignInResult')
 const profileValidator = createApiValidator('Profile')

@@ -1,4 +1,4 @@
-export const APPLIANCE_TYPE_TITLES = {
+const APPLIANCE_TYPE_TITLES = {
   pan: 'Pans',
   pot: 'Pots',
   oven: 'Ovens',

@@ -19,7 +19,7 @@ export function getTagNames(tagIds, catalog) {
   return tagIds.flatMap(tagId => catalog.tagsById.get(tagId)?.name ?? [])
 }
 
-/** A community recipe whose rows have no known weight sums to zero, which is no figure to show. */
+/** A community recipe whose rows have no known weight sums to zero, which is not displayed. */
 export function hasNutrition(recipe) {
   return recipe.nutritionPerServing.kcal > 0
 }

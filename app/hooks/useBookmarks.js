@@ -1,6 +1,6 @@
 import { useMemo } from 'react'
 import { useToast } from '../context/ToastContext'
-import { deleteBookmark, insertBookmark } from '../domain/bookmarks'
+import { removeBookmark, upsertBookmark } from '../domain/bookmarks'
 import { bookmarksCollection } from '../store/collections/bookmarks'
 import { useCollection } from './useCollection'
 import { useRecipeLookup } from './useRecipeLookup'
@@ -17,7 +17,7 @@ export function useBookmarks() {
     [bookmarks, findRecipe],
   )
   const findBookmark = recipe => bookmarks.find(bookmark => bookmark.recipeId === recipe.id)
-  const storeBookmark = bookmark => updateBookmarks(stored => insertBookmark(stored, bookmark))
+  const storeBookmark = bookmark => updateBookmarks(stored => upsertBookmark(stored, bookmark))
 
   async function addBookmark(recipe) {
     const bookmark = { recipeId: recipe.id, createdAt: new Date().toISOString() }
@@ -26,12 +26,17 @@ export function useBookmarks() {
     }
   }
 
-  async function removeBookmark(recipe) {
+  async function removeBookmarkWithUndo(recipe) {
     const bookmark = findBookmark(recipe)
-    if (await updateBookmarks(stored => deleteBookmark(stored, recipe.id))) {
+    if (await updateBookmarks(stored => removeBookmark(stored, recipe.id))) {
       showToast('Bookmark removed', { label: 'Undo', onPress: () => storeBookmark(bookmark) })
     }
   }
 
-  return { bookmarkedRecipes, isBookmarked: recipe => Boolean(findBookmark(recipe)), addBookmark, removeBookmark }
+  return {
+    bookmarkedRecipes,
+    isBookmarked: recipe => Boolean(findBookmark(recipe)),
+    addBookmark,
+    removeBookmarkWithUndo,
+  }
 }

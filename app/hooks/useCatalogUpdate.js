@@ -16,7 +16,6 @@ export function useCatalogUpdate({ isAutomatic = false } = {}) {
   const showToast = useToast()
 
   const { mutate: checkForUpdate, isPending: isChecking } = useMutation({
-    networkMode: 'always',
     async mutationFn() {
       if (!(await adapters.network.checkConnection())) {
         return 'offline'

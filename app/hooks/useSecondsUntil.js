@@ -1,4 +1,4 @@
-import { useClockValue } from './timers/useClockValue'
+import { useClockValue } from './useClockValue'
 
 /** @returns {number} Whole seconds, down to 0. It reads the clock, so it stays right after time in the background. */
 export function useSecondsUntil(deadlineMs) {

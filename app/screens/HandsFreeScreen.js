@@ -22,7 +22,7 @@ export function HandsFreeScreen({ navigation, route }) {
   // Held in state, so that a catalog update cannot change the steps in the middle of cooking.
   const [recipe] = useState(() => findRecipe(recipeId))
   const [openSheetName, setOpenSheetName] = useState(null)
-  const session = useCookingSession(recipe, { servings, isAutoAdvanceSuspended: openSheetName === 'options' })
+  const cookingSession = useCookingSession(recipe, { servings, isAutoAdvanceSuspended: openSheetName === 'options' })
 
   const leaveScreen = () => navigation.goBack()
   const showOptions = () => setOpenSheetName('options')
@@ -34,22 +34,30 @@ export function HandsFreeScreen({ navigation, route }) {
       <StatusBar style='light' />
       <CookingHeader title={recipe.name} onClose={leaveScreen} onShowOptions={showOptions} />
       <StepProgress
-        stepIndex={session.playback.stepIndex}
+        stepIndex={cookingSession.playback.stepIndex}
         stepCount={recipe.steps.length}
-        isFinished={session.isFinished}
+        isFinished={cookingSession.isFinished}
         onShowIngredients={() => setOpenSheetName('ingredients')}
       />
-      {session.isFinished ? <FinishedDish recipe={recipe} servings={servings} /> : <CurrentStep session={session} />}
-      <CookingStatus session={session} onPress={showOptions} />
-      <PlaybackControls playback={session.playback} onControl={session.controlPlayback} onClose={leaveScreen} />
+      {cookingSession.isFinished ? (
+        <FinishedDish recipe={recipe} servings={servings} />
+      ) : (
+        <CurrentStep cookingSession={cookingSession} />
+      )}
+      <CookingStatus cookingSession={cookingSession} onPress={showOptions} />
+      <PlaybackControls
+        playback={cookingSession.playback}
+        onControl={cookingSession.controlPlayback}
+        onClose={leaveScreen}
+      />
 
       {openSheetName === 'options' && <CookingOptionsSheet onClose={closeSheet} />}
       {openSheetName === 'ingredients' && (
         <CookingChecklistSheet
-          ingredients={session.ingredients}
+          ingredients={cookingSession.ingredients}
           servings={servings}
-          checkedRowIndexes={session.checkedRowIndexes}
-          onChange={session.setCheckedRowIndexes}
+          checkedRowIndexes={cookingSession.checkedRowIndexes}
+          onChange={cookingSession.setCheckedRowIndexes}
           onClose={closeSheet}
         />
       )}

@@ -13,7 +13,7 @@ function retainRemovedItems(catalog, previousCatalog) {
 
 export function createCatalogStore({ bundledCatalog, storage, images, apiClient, queryClient }) {
   const query = createDeviceQuery('catalog', async () => {
-    // An unreadable stored catalog is no loss: the next update check downloads it again.
+    // An unreadable stored catalog falls back to bundledCatalog; the next update check downloads it again.
     const storedCatalog = await readStoredCatalog(storage, bundledCatalog.catalogVersion).catch(() => null)
     return indexCatalog(storedCatalog ?? bundledCatalog)
   })

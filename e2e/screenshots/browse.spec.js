@@ -1,12 +1,5 @@
-import {
-  buildBookmarks,
-  openApp,
-  openBookmarkedRecipe,
-  openTab,
-  pressButton,
-  setAirplaneMode,
-  test,
-} from '../support/app'
+import { buildBookmarks } from '../../tests/support/factories'
+import { openApp, openBookmarkedRecipe, openTab, pressButton, setAirplaneMode, test } from '../support/app'
 import { captureAllSizes, captureScreen, scrollToElement } from '../support/screenshots'
 
 const stored = { bookmarks: buildBookmarks(['mongolian-beef', 'taiwanese-beef-noodle-soup', 'smash-burger']) }

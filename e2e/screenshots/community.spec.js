@@ -1,6 +1,6 @@
 import { API_URL } from '../support/addresses'
-import { expect, pressButton, setAirplaneMode, test } from '../support/app'
-import { getField, openMore, restartOnMore, scrollToButton } from '../support/communityActions'
+import { expect, getField, pressButton, scrollToButton, setAirplaneMode, test } from '../support/app'
+import { openMore, restartOnMore } from '../support/communityActions'
 import { createAccount, publishRecipe, reportSubmission } from '../support/communityApi'
 import { captureAllSizes, captureScreen, scrollToElement } from '../support/screenshots'
 

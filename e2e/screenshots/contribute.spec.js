@@ -1,6 +1,6 @@
 import { API_URL } from '../support/addresses'
-import { expect, pressButton, setAirplaneMode, test } from '../support/app'
-import { fillRecipe, getField, getVisibleText, openMore, requestCode } from '../support/communityActions'
+import { expect, getField, getVisibleText, pressButton, setAirplaneMode, test } from '../support/app'
+import { fillRecipe, openMore, requestCode } from '../support/communityActions'
 import {
   createAccount,
   createEmail,

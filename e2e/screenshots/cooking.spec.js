@@ -1,7 +1,7 @@
 import { buildProgress, buildTimer, MINUTE_MS } from '../../tests/support/cookingFactories'
-import { buildCommunityRecipe } from '../../tests/support/factories'
-import { buildBookmarks, openApp, openBookmarkedRecipe, pressButton, test } from '../support/app'
-import { buildSettings, configureStandIns, continueCooking, sayPhrase, waitUntilListening } from '../support/cooking'
+import { buildBookmarks, buildCommunityRecipe, buildSettings } from '../../tests/support/factories'
+import { openApp, openBookmarkedRecipe, pressButton, test } from '../support/app'
+import { configureStandIns, continueCooking, sayPhrase, waitUntilListening } from '../support/cooking'
 import { captureAllSizes, captureScreen, scrollToElement } from '../support/screenshots'
 
 const FAST_SPEECH = { msPerCharacter: 0 }

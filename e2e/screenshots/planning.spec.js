@@ -1,17 +1,10 @@
 import { getQuickSuggestions } from '../../app/domain/pantry/items'
 import { catalog } from '../../tests/support/catalog'
+import { buildBookmarks } from '../../tests/support/factories'
 import { buildCatalogList, buildPantry, buildPlanEntry, buildTextLine } from '../../tests/support/planning'
-import { buildBookmarks, openApp, openBookmarkedRecipe, pressButton, test } from '../support/app'
+import { getCheckbox, openApp, openBookmarkedRecipe, pressButton, test } from '../support/app'
 import { startTouch } from '../support/gestures'
-import {
-  getCheckbox,
-  getDragHandle,
-  MONDAY_NOON,
-  openCookWith,
-  openPlanner,
-  openShoppingList,
-  WEEK_PLAN,
-} from '../support/planning'
+import { getDragHandle, MONDAY_NOON, openCookWith, openPlanner, openShoppingList, WEEK_PLAN } from '../support/planning'
 import { captureAllSizes, captureScreen } from '../support/screenshots'
 
 const bookmarks = buildBookmarks(['orange-beef', 'smash-burger'])

@@ -1,4 +1,5 @@
-import { buildBookmarks, openApp, openBookmarkedRecipe, openTab, pressButton, test } from '../support/app'
+import { buildBookmarks } from '../../tests/support/factories'
+import { openApp, openBookmarkedRecipe, openTab, pressButton, test } from '../support/app'
 import { captureAllSizes, captureScreen, scrollToElement } from '../support/screenshots'
 
 const exclusions = [

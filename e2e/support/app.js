@@ -70,13 +70,32 @@ export function openTab(page, name) {
   return page.getByRole('tab', { name }).click()
 }
 
-/** @returns A value for the bookmarks collection. */
-export function buildBookmarks(recipeIds) {
-  return recipeIds.map(recipeId => ({ recipeId, createdAt: '2027-01-08T18:00:00.000Z' }))
-}
-
 /** Goes from Home to the Recipe Detail of a bookmarked recipe. */
 export async function openBookmarkedRecipe(page, recipeName) {
   await pressButton(page, 'Bookmarks')
   await pressButton(page, new RegExp(`^${recipeName}`))
+}
+
+export function getField(page, name) {
+  return page.getByRole('textbox', { name, exact: true })
+}
+
+/** Screens under the current one stay in the page, so text is matched only where it is visible. */
+export function getVisibleText(page, text) {
+  return page.getByText(text, { exact: true }).filter({ visible: true })
+}
+
+/** Scrolls a recycling list until it renders the button. */
+export async function scrollToButton(page, name) {
+  const button = page.getByRole('button', { name })
+  await page.mouse.move(160, 400)
+  await expect(async () => {
+    await page.mouse.wheel(0, (await button.count()) === 0 ? 400 : 0)
+    await expect(button).toBeVisible({ timeout: 300 })
+  }).toPass({ intervals: [0] })
+  return button
+}
+
+export function getCheckbox(page, name) {
+  return page.getByRole('checkbox', { name, exact: true })
 }

@@ -1,4 +1,4 @@
-import { expect, openApp, openTab, pressButton } from './app'
+import { expect, getField, openApp, openTab, pressButton } from './app'
 import { fetchSignInCode } from './communityApi'
 
 /** Launches the app on More, signed in when there is an account. */
@@ -18,26 +18,6 @@ export async function openMore(page, { account, stored } = {}) {
 export async function restartOnMore(page) {
   await page.reload()
   await openTab(page, 'More')
-}
-
-export function getField(page, name) {
-  return page.getByRole('textbox', { name, exact: true })
-}
-
-/** Screens under the current one stay in the page, so text is matched only where it is visible. */
-export function getVisibleText(page, text) {
-  return page.getByText(text, { exact: true }).filter({ visible: true })
-}
-
-/** Scrolls a recycling list until it renders the button. */
-export async function scrollToButton(page, name) {
-  const button = page.getByRole('button', { name })
-  await page.mouse.move(160, 400)
-  await expect(async () => {
-    await page.mouse.wheel(0, (await button.count()) === 0 ? 400 : 0)
-    await expect(button).toBeVisible({ timeout: 300 })
-  }).toPass({ intervals: [0] })
-  return button
 }
 
 export async function requestCode(page, email) {

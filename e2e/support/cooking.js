@@ -1,11 +1,5 @@
-import { settingsCollection } from '../../app/store/collections/settings'
 import { buildProgress } from '../../tests/support/cookingFactories'
 import { openApp, pressButton } from './app'
-
-/** @returns A value for the settings collection. */
-export function buildSettings(overrides) {
-  return { ...settingsCollection.defaultValue, ...overrides }
-}
 
 /** Presets fields of the state in dev/adapters/cooking.js. Call it before openApp. */
 export function configureStandIns(page, state) {

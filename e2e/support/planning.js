@@ -28,10 +28,6 @@ export async function openCookWith(page, stored) {
   await pressButton(page, /^Cook With/)
 }
 
-export function getCheckbox(page, name) {
-  return page.getByRole('checkbox', { name, exact: true })
-}
-
 export function getDragHandle(page, name) {
   return page.getByRole('button', { name: `Move or remove ${name}`, exact: true })
 }

@@ -19,13 +19,13 @@ export async function captureScreen(page, name) {
 
 /** Captures a main screen on the usual, the smallest and the largest phone. */
 export async function captureAllSizes(page, name) {
-  const usualViewport = page.viewportSize()
+  const defaultViewport = page.viewportSize()
   await captureScreen(page, name)
   for (const viewport of OTHER_VIEWPORTS) {
     await resizeViewport(page, viewport)
     await captureScreen(page, name)
   }
-  await resizeViewport(page, usualViewport)
+  await resizeViewport(page, defaultViewport)
 }
 
 /** Scrolls until locator sits just under the header. */

@@ -5,12 +5,7 @@ import {
   pickRecipeOfTheDay,
 } from '../../app/domain/browsing'
 import { catalog } from '../support/catalog'
-import { buildIngredientRow, buildRecipe } from '../support/factories'
-
-function buildRecipeWith(...ingredientIds) {
-  const ingredients = ingredientIds.map(ingredientId => buildIngredientRow({ ingredientId }))
-  return buildRecipe({ id: ingredientIds.join('-'), ingredients })
-}
+import { buildRecipe, buildRecipeFromIds } from '../support/factories'
 
 test('picks a main course as the recipe of the day', () => {
   const recipes = [buildRecipe({ id: 'flan', courseTags: ['dessert'] }), buildRecipe({ id: 'steak' })]
@@ -38,13 +33,13 @@ test('lists only the categories that have a recipe, with their counts', () => {
 })
 
 test('finds recipes that use a descendant of an ingredient, but not a product of it', () => {
-  const recipes = [buildRecipeWith('flank-steak'), buildRecipeWith('beef-stock')]
+  const recipes = [buildRecipeFromIds('flank-steak'), buildRecipeFromIds('beef-stock')]
 
   expect(findRecipesWithIngredient('beef', { ...catalog, recipes })).toMatchObject([{ id: 'flank-steak' }])
 })
 
 test('lists one tip for each ingredient that is not a staple', () => {
-  const recipe = buildRecipeWith('garlic', 'salt', 'garlic')
+  const recipe = buildRecipeFromIds('garlic', 'salt', 'garlic')
 
   expect(listIngredientTips(recipe, catalog)).toEqual([catalog.ingredientsById.get('garlic').tips[0]])
 })

@@ -1,4 +1,4 @@
-import { formatCount, formatList, formatMinutes } from '../../app/domain/text'
+import { formatClock, formatCount, formatList, formatMinutes } from '../../app/domain/text'
 
 test.each([
   [0, '0 recipes'],
@@ -22,4 +22,12 @@ test.each([
   [90, '1 hr 30 min'],
 ])('formats %d minutes as "%s"', (minutes, expectedText) => {
   expect(formatMinutes(minutes)).toBe(expectedText)
+})
+
+test.each([
+  [45, '0:45'],
+  [300, '5:00'],
+  [5400, '1:30:00'],
+])('shows %i s as %s', (totalSec, expectedText) => {
+  expect(formatClock(totalSec)).toBe(expectedText)
 })

@@ -4,11 +4,10 @@ import { array, assert, asyncProperty, constantFrom, nat, record } from 'fast-ch
 import { AppProviders } from '../../app/AppProviders'
 import { PRIMARY_PHRASES } from '../../app/domain/cooking/voiceCommands'
 import { useCookingSession } from '../../app/hooks/cooking/useCookingSession'
-import { settingsCollection } from '../../app/store/collections/settings'
 import { preloadDeviceData } from '../../app/store/preloadDeviceData'
 import { advanceTime, setAppActive } from '../support/cooking'
 import { buildTimer } from '../support/cookingFactories'
-import { buildRecipe } from '../support/factories'
+import { buildRecipe, buildSettings } from '../support/factories'
 import { createTestServices } from '../support/services'
 
 jest.mock('@react-navigation/native', () => ({
@@ -20,7 +19,7 @@ jest.mock('@react-navigation/native', () => ({
 const recipe = buildRecipe({
   steps: [0, 1, 2, 3].map(stepIndex => `Heat pan ${stepIndex}. Sear in pan ${stepIndex} for 5 seconds.`),
 })
-const settings = { ...settingsCollection.defaultValue, autoAdvance: true, stepDelaySec: 0, voiceCommands: true }
+const settings = buildSettings({ autoAdvance: true, stepDelaySec: 0, voiceCommands: true })
 const CONTROLS = ['next', 'back', 'repeat', 'pause', 'resume']
 
 const pickItem = (items, choice) => items[choice % items.length]

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native'
-import { pressButton } from '../support/actions'
+import { enterText, pressButton } from '../support/actions'
 import { buildErrorBody, SAM } from '../support/communityFactories'
 import { createSignedInServices } from '../support/communityServices'
-import { enterText } from '../support/enterText'
+import { buildBookmarks } from '../support/factories'
 import { renderApp } from '../support/renderApp'
 
 jest.useFakeTimers()
@@ -92,7 +92,7 @@ describe('Settings', () => {
   })
 
   test('erases local data while signed out', async () => {
-    const stored = { bookmarks: [{ recipeId: 'beef-pho', createdAt: '2027-01-08T18:00:00.000Z' }] }
+    const stored = { bookmarks: buildBookmarks(['beef-pho']) }
     const { adapters } = await renderApp('Settings', { stored })
 
     await confirmDeletion('Erase my data on this phone', 'Erase everything')

@@ -1,23 +1,21 @@
 import { act, screen, userEvent } from '@testing-library/react-native'
 import { RefreshControl } from 'react-native'
 import { pressButton } from '../support/actions'
-import {
-  buildErrorBody,
-  buildOutboxItem,
-  buildServerRecipe,
-  buildSubmission,
-  MORGAN,
-  SUBMISSION_ID,
-} from '../support/communityFactories'
+import { buildErrorBody, buildOutboxItem, buildSubmission, MORGAN, SUBMISSION_ID } from '../support/communityFactories'
 import { createSignedInServices } from '../support/communityServices'
+import { buildBookmarks, buildCommunityRecipe } from '../support/factories'
 import { renderApp } from '../support/renderApp'
 import { createTestServices } from '../support/services'
-import { openSheet } from '../support/sheets'
 
 jest.useFakeTimers()
 
-const STEAK = buildServerRecipe({ name: 'Backyard Steak', authorName: 'Maya' })
-const CHILI = buildServerRecipe({ id: 'chili', name: 'Match Day Chili', tasteTags: ['spicy'], authorId: MORGAN.userId })
+const STEAK = buildCommunityRecipe({ name: 'Backyard Steak', authorName: 'Maya' })
+const CHILI = buildCommunityRecipe({
+  id: 'chili',
+  name: 'Match Day Chili',
+  tasteTags: ['spicy'],
+  authorId: MORGAN.userId,
+})
 
 function renderCommunity(pages, stored) {
   const services = createTestServices({ stored })
@@ -41,7 +39,7 @@ async function renderSubmissions(itemOverrides, submissions = []) {
 }
 
 async function confirmOption(name) {
-  await openSheet('Options for Sunday Pot Roast')
+  await pressButton('Options for Sunday Pot Roast')
   await pressButton(name)
   // The sheet's row of the same name stays mounted, because its closing animation never ends in tests.
   await userEvent.press(screen.getAllByRole('button', { name }).at(-1))
@@ -69,7 +67,7 @@ describe('Community', () => {
     await renderCommunity([{ items: [STEAK, CHILI] }])
     await pressButton(/^Backyard Steak/)
 
-    await openSheet('Report or block')
+    await pressButton('Report or block')
     await pressButton(/^Block Maya/)
 
     expect(screen.queryByText('Backyard Steak')).not.toBeOnTheScreen()
@@ -79,7 +77,7 @@ describe('Community', () => {
   test('keeps the bookmarked recipe of a blocked author, and marks its byline', async () => {
     const stored = {
       blockedAuthors: [{ authorId: STEAK.authorId, authorName: 'Maya' }],
-      bookmarks: [{ recipeId: STEAK.id, createdAt: '2027-01-08T18:00:00.000Z' }],
+      bookmarks: buildBookmarks([STEAK.id]),
       recipeCopies: [STEAK],
     }
     await renderApp('Bookmarks', { stored })
@@ -125,7 +123,7 @@ describe('Moderation', () => {
   test('sends no rejection without a reason', async () => {
     const { apiMock } = await renderModeration()
 
-    await openSheet('Reject Sunday Pot Roast')
+    await pressButton('Reject Sunday Pot Roast')
     await pressButton('Reject recipe')
 
     expect(screen.getByText('Pick a reason or write your own.')).toBeOnTheScreen()

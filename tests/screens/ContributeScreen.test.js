@@ -1,10 +1,8 @@
 import { act, screen } from '@testing-library/react-native'
-import { pressButton } from '../support/actions'
+import { enterText, pressButton } from '../support/actions'
 import { buildOutboxItem, buildValues, MORGAN, SAM, SUBMISSION_ID } from '../support/communityFactories'
 import { createSignedInServices, signInAs } from '../support/communityServices'
-import { enterText } from '../support/enterText'
 import { renderApp } from '../support/renderApp'
-import { openSheet } from '../support/sheets'
 
 jest.useFakeTimers()
 
@@ -44,7 +42,7 @@ describe('saving', () => {
     const { adapters, drafts } = await renderDraft({ status: 'queued' })
     adapters.photoPicker.pickPhoto.mockResolvedValue({})
 
-    await openSheet('Change photo')
+    await pressButton('Change photo')
     await pressButton('Choose from gallery')
     await waitForAutosave()
 
@@ -146,7 +144,7 @@ describe('photo', () => {
     const { adapters } = await renderDraft()
     adapters.photoPicker.pickPhoto.mockResolvedValue({ errorCode: 'denied' })
 
-    await openSheet('Change photo')
+    await pressButton('Change photo')
     await pressButton('Take a photo')
     await pressButton('Open phone settings')
 
@@ -158,7 +156,7 @@ describe('photo', () => {
     const { adapters } = await renderDraft()
     adapters.photoEncoder.encodeJpeg.mockRejectedValue(new Error('could not load the image'))
 
-    await openSheet('Change photo')
+    await pressButton('Change photo')
     await pressButton('Choose from gallery')
 
     expect(screen.getByText('That photo couldn’t be used. Try another one.')).toBeOnTheScreen()

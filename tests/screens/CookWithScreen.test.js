@@ -1,5 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native'
-import { pressButton } from '../support/actions'
+import { screen } from '@testing-library/react-native'
+import { enterText, pressButton } from '../support/actions'
 import { bundledCatalog } from '../support/catalog'
 import { buildPantry, buildRecipeWith } from '../support/planning'
 import { renderApp } from '../support/renderApp'
@@ -14,10 +14,6 @@ function renderCookWith(pantryIds, stored) {
     catalog: { ...bundledCatalog, recipes: RECIPES },
     stored: { pantry: buildPantry(...pantryIds), ...stored },
   })
-}
-
-function enterText(text) {
-  return userEvent.paste(screen.getByLabelText('Add what you have'), text)
 }
 
 beforeEach(() => jest.useFakeTimers())
@@ -39,7 +35,7 @@ test('shows the match and the missing ingredients after a quick suggestion is ad
 test('adds an ingredient that is typed by its alias', async () => {
   await renderCookWith([])
 
-  await enterText('mince')
+  await enterText('Add what you have', 'mince')
   await pressButton('Add ground beef')
 
   expect(screen.getByRole('button', { name: 'Remove Ground beef' })).toBeOnTheScreen()
@@ -48,7 +44,7 @@ test('adds an ingredient that is typed by its alias', async () => {
 test('names typed text that matches no ingredient', async () => {
   await renderCookWith([])
 
-  await enterText('xylophone')
+  await enterText('Add what you have', 'xylophone')
 
   expect(screen.getByText(/^Couldn’t find “xylophone”/)).toBeOnTheScreen()
 })

@@ -1,14 +1,13 @@
 import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native'
 import { pressButton, pressControl } from '../support/actions'
 import { catalog } from '../support/catalog'
-import { buildCommunityRecipe } from '../support/factories'
+import { buildBookmarks, buildCommunityRecipe } from '../support/factories'
 import { buildMenuPlan, buildPlanEntry } from '../support/planning'
 import { renderApp } from '../support/renderApp'
-import { openSheet } from '../support/sheets'
 
 const MENU_PLAN = buildMenuPlan(['2027-01-11', 'dinner', 'mongolian-beef', 2])
 const MONDAY_DINNER = 'Monday dinner, Mongolian Beef, 2 servings'
-const BOOKMARKS = [{ recipeId: 'caramel-flan', createdAt: '2027-01-08T18:00:00.000Z' }]
+const BOOKMARKS = buildBookmarks(['caramel-flan'])
 const UNAVAILABLE_ENTRY = buildPlanEntry({ slot: 'lunch', recipeId: 'beef-wellington', recipeName: 'Beef Wellington' })
 const HOUR_MS = 3_600_000
 
@@ -16,8 +15,8 @@ function renderPlanner(stored) {
   return renderApp('Planner', { stored: { menuPlan: MENU_PLAN, bookmarks: BOOKMARKS, ...stored } })
 }
 
-function getButton(name) {
-  return screen.getByRole('button', { name })
+function findButton(name) {
+  return screen.findByRole('button', { name })
 }
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 11, 23, 30) }))
@@ -42,17 +41,17 @@ test('returns to this week', async () => {
 test('fills an empty slot from the bookmarks', async () => {
   await renderPlanner()
 
-  await openSheet('Add Tuesday breakfast')
+  await pressButton('Add Tuesday breakfast')
   await pressButton(/^Caramel Flan/)
 
-  expect(getButton(/^Tuesday breakfast, Caramel Flan/)).toBeOnTheScreen()
+  expect(await findButton(/^Tuesday breakfast, Caramel Flan/)).toBeOnTheScreen()
 })
 
 test("applies exclusions to the picker's search", async () => {
   await renderPlanner({ exclusions: [{ kind: 'tag', value: 'peanuts' }] })
-  await openSheet('Add Tuesday breakfast')
+  await pressButton('Add Tuesday breakfast')
 
-  await userEvent.paste(screen.getByPlaceholderText('Search recipes'), 'satay')
+  await userEvent.paste(await screen.findByPlaceholderText('Search recipes'), 'satay')
 
   expect(screen.getByText('1 recipe hidden by your exclusions')).toBeOnTheScreen()
 })
@@ -60,7 +59,7 @@ test("applies exclusions to the picker's search", async () => {
 test('opens a recipe at the planned servings', async () => {
   await renderPlanner()
 
-  await openSheet(MONDAY_DINNER)
+  await pressButton(MONDAY_DINNER)
   await pressButton('Open recipe')
 
   expect(screen.getByText('250 g')).toBeOnTheScreen()
@@ -68,48 +67,48 @@ test('opens a recipe at the planned servings', async () => {
 
 test('changes the servings of a meal', async () => {
   await renderPlanner()
-  await openSheet(MONDAY_DINNER)
+  await pressButton(MONDAY_DINNER)
 
   await pressButton('More servings')
   await pressButton('Close')
 
-  expect(getButton('Monday dinner, Mongolian Beef, 3 servings')).toBeOnTheScreen()
+  expect(await findButton('Monday dinner, Mongolian Beef, 3 servings')).toBeOnTheScreen()
 })
 
 describe('replacing a meal', () => {
   beforeEach(async () => {
     await renderPlanner()
-    await openSheet(MONDAY_DINNER)
-    await openSheet('Replace recipe')
+    await pressButton(MONDAY_DINNER)
+    await pressButton('Replace recipe')
     await pressButton(/^Caramel Flan/)
   })
 
   test('keeps its servings', () => {
-    expect(getButton('Monday dinner, Caramel Flan, 2 servings')).toBeOnTheScreen()
+    expect(await findButton('Monday dinner, Caramel Flan, 2 servings')).toBeOnTheScreen()
   })
 
   test('can be undone', async () => {
     await pressButton('Undo')
 
-    expect(getButton(MONDAY_DINNER)).toBeOnTheScreen()
+    expect(await findButton(MONDAY_DINNER)).toBeOnTheScreen()
   })
 })
 
 test('removes a meal from its sheet', async () => {
   await renderPlanner()
 
-  await openSheet(MONDAY_DINNER)
+  await pressButton(MONDAY_DINNER)
   await pressButton('Remove from plan')
 
-  expect(getButton('Add Monday dinner')).toBeOnTheScreen()
+  expect(await findButton('Add Monday dinner')).toBeOnTheScreen()
 })
 
 test('removes a meal through its accessibility action', async () => {
   await renderPlanner()
 
-  await fireEventAsync(getButton(MONDAY_DINNER), 'accessibilityAction', { nativeEvent: { actionName: 'remove' } })
+  await fireEventAsync(await findButton(MONDAY_DINNER), 'accessibilityAction', { nativeEvent: { actionName: 'remove' } })
 
-  expect(getButton('Add Monday dinner')).toBeOnTheScreen()
+  expect(await findButton('Add Monday dinner')).toBeOnTheScreen()
 })
 
 test('adding the week twice lists the planned servings once', async () => {
@@ -126,9 +125,9 @@ describe('a meal whose recipe left the catalog', () => {
   test('says so in its sheet', async () => {
     await renderPlanner({ menuPlan: [UNAVAILABLE_ENTRY] })
 
-    await openSheet(/^Monday lunch/)
+    await pressButton(/^Monday lunch/)
 
-    expect(screen.getByText('Beef Wellington is no longer in the cookbook.')).toBeOnTheScreen()
+    expect(await screen.findByText('Beef Wellington is no longer in the cookbook.')).toBeOnTheScreen()
   })
 
   test('is reported as skipped when the week is added', async () => {
@@ -162,14 +161,14 @@ describe('the date and meal picker of Recipe Detail', () => {
       params: { recipe, servings: 6 },
       stored: { menuPlan: MENU_PLAN },
     })
-    await openSheet('Add to plan')
+    await pressButton('Add to plan')
     return services
   }
 
   test('names the meal that an occupied slot would lose', async () => {
     await openPicker(catalog.recipesById.get('orange-beef'))
 
-    expect(getButton('Replace Mongolian Beef')).toBeOnTheScreen()
+    expect(await findButton('Replace Mongolian Beef')).toBeOnTheScreen()
   })
 
   test('plans a community recipe that still opens after a restart', async () => {
@@ -180,8 +179,8 @@ describe('the date and meal picker of Recipe Detail', () => {
     await pressButton('Add to Friday lunch')
     await screen.unmountAsync()
     await renderApp('Planner', { adapters })
-    await openSheet('Friday lunch, Backyard Steak, 6 servings')
+    await pressButton('Friday lunch, Backyard Steak, 6 servings')
 
-    expect(getButton('Open recipe')).toBeOnTheScreen()
+    expect(await findButton('Open recipe')).toBeOnTheScreen()
   })
 })

@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native'
-import { settingsCollection } from '../../app/store/collections/settings'
 import { pressButton } from '../support/actions'
 import { catalog } from '../support/catalog'
-import { buildCommunityRecipe, buildCommunityRow, buildIngredientRow, buildRecipe } from '../support/factories'
+import {
+  buildCommunityRecipe,
+  buildCommunityRow,
+  buildIngredientRow,
+  buildRecipe,
+  buildSettings,
+} from '../support/factories'
 import { renderApp } from '../support/renderApp'
 
 function renderRecipeDetail(recipe, { servings = recipe.servings, ...options } = {}) {
@@ -35,7 +40,7 @@ test.each([
 })
 
 test('shows amounts in US units when they are chosen', async () => {
-  const stored = { settings: { ...settingsCollection.defaultValue, units: 'us' } }
+  const stored = { settings: buildSettings({ units: 'us' }) }
 
   await renderRecipeDetail(buildRecipe({ ingredients: [buildIngredientRow({ quantity: 680 })] }), { stored })
 

@@ -5,7 +5,6 @@ import { bundledCatalog } from '../support/catalog'
 import { buildIngredientRow, buildRecipe } from '../support/factories'
 import { renderApp } from '../support/renderApp'
 import { excludeIngredient, excludeTag } from '../support/search'
-import { openSheet } from '../support/sheets'
 
 function buildRows(...ingredientIds) {
   return ingredientIds.map(ingredientId => buildIngredientRow({ ingredientId }))
@@ -147,7 +146,7 @@ describe('Search', () => {
 describe('Refine sheet', () => {
   test('its button counts the results of the selected filters', async () => {
     await renderApp('Search', { catalog })
-    await openSheet('Refine')
+    await pressButton('Refine')
 
     await pressControl('checkbox', 'Spicy, 2 recipes')
 
@@ -157,14 +156,14 @@ describe('Refine sheet', () => {
   test('disables a value with no recipes', async () => {
     await renderApp('Search', { catalog })
 
-    await openSheet('Refine')
+    await pressButton('Refine')
 
-    expect(screen.getByRole('checkbox', { name: 'Soup, 0 recipes' })).toBeDisabled()
+    expect(await screen.findByRole('checkbox', { name: 'Soup, 0 recipes' })).toBeDisabled()
   })
 
   test('saves an allergen with one press', async () => {
     const { collections } = await renderApp('Search', { catalog })
-    await openSheet('Exclude')
+    await pressButton('Exclude')
 
     await pressControl('checkbox', 'Peanuts')
 
@@ -174,14 +173,14 @@ describe('Refine sheet', () => {
   test('shows what an exclusion covers', async () => {
     await renderApp('Search', { catalog, stored: { exclusions: [excludeTag('peanuts')] } })
 
-    await openSheet('Excluded: 1')
+    await pressButton('Excluded: 1')
 
-    expect(screen.getByText('Also peanut butter, mixed nuts and peanut oil')).toBeOnTheScreen()
+    expect(await screen.findByText('Also peanut butter, mixed nuts and peanut oil')).toBeOnTheScreen()
   })
 
   test('resetting the filters keeps the exclusions', async () => {
     await renderApp('Search', { catalog, stored: { exclusions: [excludeTag('peanuts')] } })
-    await openSheet('Refine')
+    await pressButton('Refine')
     await pressControl('checkbox', 'Salad, 1 recipe')
 
     await pressButton('Reset filters')
@@ -191,7 +190,7 @@ describe('Refine sheet', () => {
 
   test('Undo restores a removed exclusion', async () => {
     const { collections } = await renderApp('Search', { catalog, stored: { exclusions: [excludeTag('peanuts')] } })
-    await openSheet('Excluded: 1')
+    await pressButton('Excluded: 1')
     await pressButton('Stop excluding peanuts')
 
     await pressButton('Undo')
@@ -228,7 +227,7 @@ describe('Recipe List', () => {
 
   test('drops the category title when a second course is selected', async () => {
     await renderApp('RecipeList', { catalog, params: { tagId: 'main' } })
-    await openSheet('Refine')
+    await pressButton('Refine')
 
     await pressControl('checkbox', 'Salad, 1 recipe')
 
@@ -239,7 +238,7 @@ describe('Recipe List', () => {
 describe('exclusions on other screens', () => {
   test('the sheet of a notice stays open when the last exclusion is removed', async () => {
     await renderApp('Home', { catalog, stored: { exclusions: [excludeTag('peanuts')] } })
-    await openSheet('Edit exclusions')
+    await pressButton('Edit exclusions')
 
     await pressButton('Stop excluding peanuts')
 

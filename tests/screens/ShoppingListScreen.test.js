@@ -3,7 +3,6 @@ import * as rowContentModule from '../../app/components/shopping/RowContent'
 import { pressButton, pressControl } from '../support/actions'
 import { buildNumberedLines, buildRecipeWith, buildShoppingList, buildTextLine } from '../support/planning'
 import { renderApp } from '../support/renderApp'
-import { openSheet } from '../support/sheets'
 
 // Neither recipe is in the catalog, as after an update that removed them.
 const SATAY = buildRecipeWith('Satay', [500, 'g', 'flank-steak'], [1, 'tbsp', 'soy-sauce'])
@@ -147,14 +146,14 @@ test('moves a row through its accessibility action', async () => {
   await renderShoppingList(buildNumberedLines(3))
 
   await runAccessibilityAction('Item 3', 'moveUp')
-  await openSheet('Move or remove Item 3')
+  await pressButton('Move or remove Item 3')
 
-  expect(screen.getByText('2 of 3 in Other')).toBeOnTheScreen()
+  expect(await screen.findByText('2 of 3 in Other')).toBeOnTheScreen()
 })
 
 test('moves a row with the buttons that its handle opens', async () => {
   await renderShoppingList(buildNumberedLines(3))
-  await openSheet('Move or remove Item 1')
+  await pressButton('Move or remove Item 1')
 
   await pressButton('Move down')
   await pressButton('Move down')
@@ -182,7 +181,7 @@ test('reports a failure to share', async () => {
 describe('the checklist of Recipe Detail', () => {
   async function openChecklist({ servings = 4, shoppingList = [] } = {}) {
     await renderApp('RecipeDetail', { params: { recipe: SATAY, servings }, stored: { shoppingList } })
-    await openSheet('Add to shopping list')
+    await pressButton('Add to shopping list')
   }
 
   test('adds the checked rows at the chosen servings', async () => {
@@ -206,6 +205,6 @@ describe('the checklist of Recipe Detail', () => {
   test('says when the recipe is already on the list', async () => {
     await openChecklist({ shoppingList: buildShoppingList(SATAY) })
 
-    expect(screen.getByText(/already on your list/)).toBeOnTheScreen()
+    expect(await screen.findByText(/already on your list/)).toBeOnTheScreen()
   })
 })

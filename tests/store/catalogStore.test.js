@@ -1,6 +1,6 @@
 import { bookmarksCollection } from '../../app/store/collections/bookmarks'
 import { bundledCatalog } from '../support/catalog'
-import { buildRecipe } from '../support/factories'
+import { buildBookmarks, buildRecipe } from '../support/factories'
 import { createTestServices } from '../support/services'
 
 const localCatalog = { ...bundledCatalog, catalogVersion: 5 }
@@ -124,7 +124,7 @@ test('prefers a bundled catalog that is newer than the downloaded one', async ()
 })
 
 test('falls back to the bundled catalog, with personal lists intact, when the stored one is corrupt', async () => {
-  const bookmarks = [{ recipeId: 'beef-pho', createdAt: '2026-12-01T00:00:00.000Z' }]
+  const bookmarks = buildBookmarks(['beef-pho'])
   const { adapters, catalogStore } = createServicesWithServerCatalog(newerCatalog, { stored: { bookmarks } })
   await catalogStore.update()
 

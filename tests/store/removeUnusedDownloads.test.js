@@ -1,10 +1,10 @@
 import { recipeCopiesCollection } from '../../app/store/collections/recipeCopies'
 import { removeUnusedDownloads } from '../../app/store/removeUnusedDownloads'
-import { buildCommunityRecipe } from '../support/factories'
+import { buildBookmarks, buildCommunityRecipe } from '../support/factories'
 import { createTestServices } from '../support/services'
 
 const recipe = buildCommunityRecipe()
-const bookmark = { recipeId: recipe.id, createdAt: '2027-01-08T18:00:00.000Z' }
+const bookmarks = buildBookmarks([recipe.id])
 const planEntry = { id: '1', date: '2027-01-11', slot: 'dinner', recipeId: recipe.id, recipeName: 'Steak', servings: 2 }
 
 async function createServicesWithCopy(stored) {
@@ -14,7 +14,7 @@ async function createServicesWithCopy(stored) {
 }
 
 test.each([
-  ['bookmarked', { bookmarks: [bookmark] }],
+  ['bookmarked', { bookmarks }],
   ['planned', { menuPlan: [planEntry] }],
 ])('keeps the copy and photo of a %s recipe', async (_, stored) => {
   const services = await createServicesWithCopy(stored)
@@ -35,7 +35,7 @@ test('removes the copy and photo of a recipe that no list refers to', async () =
 })
 
 test('removes nothing when a list cannot be read', async () => {
-  const services = await createServicesWithCopy({ bookmarks: [bookmark] })
+  const services = await createServicesWithCopy({ bookmarks })
   services.adapters.storage.getItem.mockRejectedValueOnce(new Error('database locked'))
 
   await expect(removeUnusedDownloads(services)).rejects.toThrow('database locked')

@@ -6,7 +6,7 @@ import { createFakeCookingAdapters } from './cookingAdapters'
 const MAX_READABLE_ROW_BYTES = 2_000_000
 
 /** Like AsyncStorage on Android, it cannot read back a row over 2 MB. */
-export function createFakeStorage() {
+function createFakeStorage() {
   const rows = new Map()
 
   return {
@@ -25,7 +25,7 @@ export function createFakeStorage() {
 }
 
 /** files maps each file name to the URI that it was copied or downloaded from. */
-export function createFakeFileDirectory() {
+function createFakeFileDirectory() {
   const files = new Map()
 
   return {

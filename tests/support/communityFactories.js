@@ -1,5 +1,5 @@
 import { BLANK_VALUES } from '../../app/domain/community/formValues'
-import { buildCommunityRecipe, buildCommunityRow } from './factories'
+import { buildCommunityRecipe } from './factories'
 
 export const SUBMISSION_ID = '7c4d2e9a-8b1f-4a36-a2d4-9e8f7a6b5c03'
 export const SAM = {
@@ -41,11 +41,6 @@ export function buildOutboxItem(overrides) {
   }
 }
 
-/** A community recipe that passes the validation of a response. */
-export function buildServerRecipe(overrides) {
-  return buildCommunityRecipe({ ingredients: [buildCommunityRow({ hasUnknownWords: false })], ...overrides })
-}
-
 export function buildSubmission(overrides) {
   const id = overrides?.id ?? SUBMISSION_ID
   return {
@@ -55,7 +50,7 @@ export function buildSubmission(overrides) {
     rejectReason: null,
     createdAt: '2027-01-05T12:00:00Z',
     updatedAt: '2027-01-05T12:00:00Z',
-    recipe: buildServerRecipe({ id, name: 'Sunday Pot Roast', authorId: SAM.userId, authorName: 'Sam' }),
+    recipe: buildCommunityRecipe({ id, name: 'Sunday Pot Roast', authorId: SAM.userId, authorName: 'Sam' }),
     ...overrides,
   }
 }

@@ -1,12 +1,11 @@
 import { act } from '@testing-library/react-native'
-import { settingsCollection } from '../../app/store/collections/settings'
 import { createFakeAdapters } from './adapters'
-import { buildCommunityRecipe } from './factories'
+import { buildBookmarks, buildCommunityRecipe, buildSettings } from './factories'
 import { renderApp } from './renderApp'
 
 // These helpers need Jest's fake timers.
 
-export const cookingRecipe = buildCommunityRecipe({
+const cookingRecipe = buildCommunityRecipe({
   steps: ['Heat the oven to 200 °C. Next, dry the steak.', 'Sear for 3 minutes.', 'Slice and serve.'],
 })
 
@@ -24,8 +23,8 @@ export async function renderCooking({
     stored: {
       recipeCopies: [recipe],
       // At launch, the app removes a recipe copy that no list refers to.
-      bookmarks: [{ recipeId: recipe.id, createdAt: '2027-01-08T18:00:00.000Z' }],
-      settings: { ...settingsCollection.defaultValue, ...settings },
+      bookmarks: buildBookmarks([recipe.id]),
+      settings: buildSettings(settings),
       ...stored,
     },
   })

@@ -1,3 +1,5 @@
+import { settingsCollection } from '../../app/store/collections/settings'
+
 export function buildIngredientRow(overrides) {
   return { ingredientId: 'flank-steak', quantity: 500, unit: 'g', note: null, ...overrides }
 }
@@ -29,8 +31,20 @@ export function buildRecipe(overrides) {
   }
 }
 
+export function buildRecipeFromIds(...ingredientIds) {
+  const ingredients = ingredientIds.map(ingredientId => buildIngredientRow({ ingredientId }))
+  return buildRecipe({ id: ingredientIds.join('-'), ingredients })
+}
+
 export function buildCommunityRow(overrides) {
-  return { ...buildIngredientRow(), name: 'flank steak', matchedIngredientIds: ['flank-steak'], ...overrides }
+  return {
+    ...buildIngredientRow(),
+    name: 'flank steak',
+    pieceUnit: null,
+    matchedIngredientIds: ['flank-steak'],
+    hasUnknownWords: false,
+    ...overrides,
+  }
 }
 
 export function buildCommunityRecipe(overrides) {
@@ -50,4 +64,14 @@ export function buildCommunityRecipe(overrides) {
     authorName: 'Maya',
     ...overrides,
   })
+}
+
+/** @returns A value for the bookmarks collection. */
+export function buildBookmarks(recipeIds) {
+  return recipeIds.map(recipeId => ({ recipeId, createdAt: '2027-01-08T18:00:00.000Z' }))
+}
+
+/** @returns A value for the settings collection. */
+export function buildSettings(overrides) {
+  return { ...settingsCollection.defaultValue, ...overrides }
 }

@@ -2,7 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native'
 import { useCallback } from 'react'
 import { Screen } from '../core/Screen'
 
-/** Closes a screen that a change of session has left with nothing to show. */
+/** Navigates back on mount, for a screen whose content is unavailable after a session change. */
 export function GoBack() {
   const navigation = useNavigation()
   useFocusEffect(useCallback(() => navigation.goBack(), [navigation]))

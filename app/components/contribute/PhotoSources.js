@@ -29,7 +29,7 @@ export function PhotoSourceSheet({ onSelect, onClose }) {
   )
 }
 
-/** Explains why source gave no photo, and offers what to do instead. */
+/** The error message for source, with a recovery action. */
 export function PhotoError({ errorCode, source, onSelect }) {
   const { photoPicker } = useServices().adapters
   const isDenied = errorCode === 'denied'

@@ -35,14 +35,14 @@ function getVoiceHint({ voice, playback, step, isFinished }) {
   return `Say “next”, “back”, “repeat” or “${step.timerPresets.length > 0 ? 'start timer' : 'ingredients'}”`
 }
 
-/** What happens next, and what the cook can say. It opens the options. */
-export function CookingStatus({ session, onPress }) {
-  const playbackMessage = getPlaybackMessage(session)
-  const { isEnabled, canEnable, isListening } = session.voice
+/** The playback status and the voice command hint. Pressing it opens the options. */
+export function CookingStatus({ cookingSession, onPress }) {
+  const playbackMessage = getPlaybackMessage(cookingSession)
+  const { isEnabled, canEnable, isListening } = cookingSession.voice
   const isCallToAction = canEnable && !isEnabled
   const hintColor = isCallToAction ? colors.darkTextPrimary : colors.darkTextSecondary
 
-  if (session.isFinished && !isEnabled) {
+  if (cookingSession.isFinished && !isEnabled) {
     return null
   }
   return (
@@ -65,7 +65,7 @@ export function CookingStatus({ session, onPress }) {
           maxFontSizeMultiplier={1.3}
           style={styles.hintText}
         >
-          {getVoiceHint(session)}
+          {getVoiceHint(cookingSession)}
         </Text>
         {!isEnabled && <Icon name='chevron-right' size={17} color={hintColor} />}
       </View>

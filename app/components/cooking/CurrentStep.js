@@ -4,8 +4,8 @@ import { StepIngredients } from './StepIngredients'
 import { StepNotice } from './StepNotice'
 import { StepTimers } from './StepTimers'
 
-export function CurrentStep({ session }) {
-  const { step, playback, isResumed, controlPlayback, startPreset } = session
+export function CurrentStep({ cookingSession }) {
+  const { step, playback, isResumed, controlPlayback, startPreset } = cookingSession
   const { isScreenReaderEnabled } = useAnnouncer()
   const hasActiveSentence = playback.phase === 'reading' && !isScreenReaderEnabled
 

@@ -27,6 +27,6 @@ export function SettingStepperRow({ settingName, label, description, formatValue
 }
 
 const styles = StyleSheet.create({
-  // Wide enough for every value, so that the buttons stay under the finger.
+  // Wide enough for every value, so that the buttons do not move between presses.
   stepper: { minWidth: 148 },
 })

@@ -9,7 +9,7 @@ import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
 import { TimerSummary } from '../timers/TimerSummary'
 
-/** The position in the recipe, with the running timers and the way to the ingredient checklist. */
+/** The step number, the running timers and a button that opens the ingredient checklist. */
 export function StepProgress({ stepIndex, stepCount, isFinished, onShowIngredients }) {
   const { timers } = useTimers()
   const hasTimers = timers.length > 0

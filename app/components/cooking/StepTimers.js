@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
-import { formatClock, formatSpokenDuration, formatStartLabel } from '../../domain/cooking/timerText'
+import { formatSpokenDuration, formatStartLabel } from '../../domain/cooking/timerText'
+import { formatClock } from '../../domain/text'
 import { useTimers } from '../../hooks/timers/useTimers'
 import * as colors from '../../style/colors'
 import * as radii from '../../style/radii'

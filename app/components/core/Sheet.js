@@ -31,7 +31,7 @@ function useBackButton(onPress) {
 }
 
 /**
- * Opens when it is mounted and closes when it is unmounted: `{isOpen && <Sheet onClose={...} />}`.
+ * Opens when it is mounted and closes when it is unmounted: `{isSheetOpen && <Sheet onClose={...} />}`.
  * Its content renders in a portal one pass late, so the state of a text field belongs in a component inside the sheet.
  *
  * @param {object} props

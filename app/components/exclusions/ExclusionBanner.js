@@ -1,5 +1,5 @@
 import { getExclusionWarning } from '../../domain/exclusions/describeExclusions'
-import { useExclusions } from '../../hooks/search/useExclusions'
+import { useExclusions } from '../../hooks/exclusions/useExclusions'
 import { useCatalog } from '../../hooks/useCatalog'
 import { ExclusionNotice } from './ExclusionNotice'
 

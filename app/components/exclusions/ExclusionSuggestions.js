@@ -1,7 +1,7 @@
 import { describeCoverage, getExclusionLabel, getExclusionName } from '../../domain/exclusions/describeExclusions'
 import { suggestExclusions } from '../../domain/search/suggestions'
 import { formatCount } from '../../domain/text'
-import { useExclusions } from '../../hooks/search/useExclusions'
+import { useExclusions } from '../../hooks/exclusions/useExclusions'
 import { useSearchIndex } from '../../hooks/search/useSearchIndex'
 import { Notice } from '../core/Notice'
 import { RowGroup } from '../core/RowGroup'

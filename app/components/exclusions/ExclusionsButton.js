@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { useExclusions } from '../../hooks/search/useExclusions'
+import { useExclusions } from '../../hooks/exclusions/useExclusions'
 import * as colors from '../../style/colors'
 import * as spacing from '../../style/spacing'
 import { Badge } from '../core/Badge'

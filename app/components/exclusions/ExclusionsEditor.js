@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
 import { useState } from 'react'
 import { Keyboard } from 'react-native'
 import { getExclusionLabel } from '../../domain/exclusions/describeExclusions'
-import { useExclusions } from '../../hooks/search/useExclusions'
+import { useExclusions } from '../../hooks/exclusions/useExclusions'
 import { useCatalog } from '../../hooks/useCatalog'
 import * as colors from '../../style/colors'
 import { ChipGroup, ToggleChip } from '../core/Chip'
@@ -20,7 +20,7 @@ const OFTEN_AVOIDED = ['chili', 'pork', 'alcohol', 'cilantro', 'onion', 'garlic'
 
 function ExclusionChips({ options }) {
   const catalog = useCatalog()
-  const { isExcluded, addExclusion, removeExclusion } = useExclusions()
+  const { isExcluded, addExclusion, removeExclusionWithUndo } = useExclusions()
 
   return (
     <ChipGroup>
@@ -29,7 +29,7 @@ function ExclusionChips({ options }) {
           key={exclusion.value}
           label={getExclusionLabel(exclusion, catalog)}
           isSelected={isExcluded(exclusion)}
-          onPress={() => (isExcluded(exclusion) ? removeExclusion(exclusion) : addExclusion(exclusion))}
+          onPress={() => (isExcluded(exclusion) ? removeExclusionWithUndo(exclusion) : addExclusion(exclusion))}
         />
       ))}
     </ChipGroup>
@@ -38,7 +38,7 @@ function ExclusionChips({ options }) {
 
 /** The saved list comes last, so that the chips stay in position while it grows. */
 function ExclusionSections() {
-  const { exclusions, removeExclusion } = useExclusions()
+  const { exclusions, removeExclusionWithUndo } = useExclusions()
   const allergenTags = useCatalog().tags.filter(tag => tag.group === 'allergen')
 
   return (
@@ -57,7 +57,7 @@ function ExclusionSections() {
           <ExclusionCard
             key={`${exclusion.kind}:${exclusion.value}`}
             exclusion={exclusion}
-            onRemove={() => removeExclusion(exclusion)}
+            onRemove={() => removeExclusionWithUndo(exclusion)}
           />
         ))}
         {exclusions.length === 0 && (

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import { useCatalog } from '../../hooks/useCatalog'
 import { Section } from '../core/Section'
+import { SectionLink } from '../core/SectionLink'
 import { ArticleRow } from '../library/ArticleRow'
-import { SectionLink } from './SectionLink'
 
 const MAX_ARTICLE_COUNT = 3
 

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native'
 import { useBookmarks } from '../../hooks/useBookmarks'
 import { Carousel } from '../core/Carousel'
 import { Section } from '../core/Section'
+import { SectionLink } from '../core/SectionLink'
 import { RecipeCard } from '../recipe/RecipeCard'
-import { SectionLink } from './SectionLink'
 
 const MAX_BOOKMARK_COUNT = 6
 

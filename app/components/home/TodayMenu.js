@@ -4,8 +4,8 @@ import { capitalize } from '../../domain/text'
 import * as spacing from '../../style/spacing'
 import { Carousel } from '../core/Carousel'
 import { Section } from '../core/Section'
+import { SectionLink } from '../core/SectionLink'
 import { HeroCard } from './HeroCard'
-import { SectionLink } from './SectionLink'
 
 /** Today's plan entries, one to a page. With several, the edge of the next page stays in view. */
 export function TodayMenu({ meals }) {

@@ -3,7 +3,7 @@ import { Button } from '../core/Button'
 import { AddToPlanSheet } from './AddToPlanSheet'
 
 export function AddToPlanButton({ recipe, servings, style }) {
-  const [isOpen, setIsOpen] = useState(false)
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
 
   return (
     <>
@@ -12,9 +12,11 @@ export function AddToPlanButton({ recipe, servings, style }) {
         icon='calendar-plus'
         label='Add to plan'
         style={style}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
-      {isOpen && <AddToPlanSheet recipe={recipe} initialServings={servings} onClose={() => setIsOpen(false)} />}
+      {isSheetOpen && (
+        <AddToPlanSheet recipe={recipe} initialServings={servings} onClose={() => setIsSheetOpen(false)} />
+      )}
     </>
   )
 }

@@ -3,7 +3,7 @@ import * as colors from '../../style/colors'
 import { IconButton } from '../core/IconButton'
 
 export function BookmarkButton({ recipe }) {
-  const { isBookmarked, addBookmark, removeBookmark } = useBookmarks()
+  const { isBookmarked, addBookmark, removeBookmarkWithUndo } = useBookmarks()
 
   if (!isBookmarked(recipe)) {
     return <IconButton icon='bookmark-outline' label='Add bookmark' onPress={() => addBookmark(recipe)} />
@@ -14,7 +14,7 @@ export function BookmarkButton({ recipe }) {
       label='Remove bookmark'
       accessibilityHint={recipe.name}
       color={colors.accentStrong}
-      onPress={() => removeBookmark(recipe)}
+      onPress={() => removeBookmarkWithUndo(recipe)}
     />
   )
 }

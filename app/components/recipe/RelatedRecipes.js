@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { formatCount } from '../../domain/text'
-import { useVisibleRecipes } from '../../hooks/search/useVisibleRecipes'
+import { useVisibleRecipes } from '../../hooks/exclusions/useVisibleRecipes'
 import { useShowRecipe } from '../../hooks/useShowRecipe'
 import * as spacing from '../../style/spacing'
 import { List } from '../core/List'

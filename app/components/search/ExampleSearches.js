@@ -5,7 +5,7 @@ import { Section } from '../core/Section'
 import { Tile, TileGrid } from '../core/Tile'
 import { CatalogPhoto } from '../recipe/CatalogPhoto'
 
-// Each is run as typed text, so it also shows what the field understands.
+// Each is run as typed text, so it also shows which query syntax is supported.
 const EXAMPLE_QUERIES = ['Under 30 min', 'Spicy dinner', 'Grilled steak', 'Gluten-free soup']
 
 export function ExampleSearches({ onSubmit }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { isQueryTooLong } from '../../domain/search/query/tokenizeQuery'
 import { formatCount } from '../../domain/text'
-import { useExclusions } from '../../hooks/search/useExclusions'
+import { useExclusions } from '../../hooks/exclusions/useExclusions'
 import { useRelaxations } from '../../hooks/search/useRelaxations'
 import * as colors from '../../style/colors'
 import * as radii from '../../style/radii'
@@ -26,7 +26,7 @@ const ALL_HIDDEN_STATE = {
 
 /** Shorter than an EmptyState, so that the first changes show above the keyboard and on a small phone. */
 function RelaxationList({ icon, title, relaxations, onSubmit }) {
-  const { removeExclusion } = useExclusions()
+  const { removeExclusionWithUndo } = useExclusions()
 
   return (
     <View style={styles.relaxations}>
@@ -50,7 +50,7 @@ function RelaxationList({ icon, title, relaxations, onSubmit }) {
             icon={removedExclusion ? 'eye-outline' : 'tune-variant'}
             label={label}
             description={formatCount(recipeCount, 'recipe')}
-            onPress={() => (removedExclusion ? removeExclusion(removedExclusion) : onSubmit(changes))}
+            onPress={() => (removedExclusion ? removeExclusionWithUndo(removedExclusion) : onSubmit(changes))}
           />
         ))}
       </RowGroup>

@@ -1,7 +1,7 @@
 import { useRecentSearches } from '../../hooks/search/useRecentSearches'
 import { Chip, ChipGroup } from '../core/Chip'
 import { Section } from '../core/Section'
-import { SectionLink } from '../home/SectionLink'
+import { SectionLink } from '../core/SectionLink'
 
 export function RecentSearches({ onSubmit }) {
   const { recentSearches, clearRecentSearches } = useRecentSearches()

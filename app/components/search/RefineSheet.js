@@ -1,5 +1,5 @@
 import { formatCount } from '../../domain/text'
-import { useExclusions } from '../../hooks/search/useExclusions'
+import { useExclusions } from '../../hooks/exclusions/useExclusions'
 import { Button } from '../core/Button'
 import { Sheet } from '../core/Sheet'
 import { TabStrip } from '../core/TabStrip'

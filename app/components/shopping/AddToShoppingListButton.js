@@ -3,7 +3,7 @@ import { Button } from '../core/Button'
 import { IngredientChecklistSheet } from './IngredientChecklistSheet'
 
 export function AddToShoppingListButton({ recipe, servings, style }) {
-  const [isOpen, setIsOpen] = useState(false)
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
 
   return (
     <>
@@ -12,10 +12,10 @@ export function AddToShoppingListButton({ recipe, servings, style }) {
         icon='basket-plus-outline'
         label='Add to shopping list'
         style={style}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
-      {isOpen && (
-        <IngredientChecklistSheet recipe={recipe} initialServings={servings} onClose={() => setIsOpen(false)} />
+      {isSheetOpen && (
+        <IngredientChecklistSheet recipe={recipe} initialServings={servings} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   )

@@ -6,7 +6,7 @@ import * as shadows from '../../style/shadows'
 import { Icon } from '../core/Icon'
 import { RowContent } from './RowContent'
 
-/** The copy of a dragged row that follows the finger. It is outside the list, which may recycle the original. */
+/** The copy of a dragged row that tracks the touch position. It is outside the list, which may recycle the original. */
 export function DragOverlay({ row, top }) {
   const { labels } = useShoppingRow(row)
   const positionStyle = useAnimatedStyle(() => ({ transform: [{ translateY: top.get() }] }))

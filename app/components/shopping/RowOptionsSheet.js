@@ -9,7 +9,7 @@ import { Sheet } from '../core/Sheet'
 import { Text } from '../core/Text'
 import { useCloseAndRun } from '../core/useCloseAndRun'
 
-/** Buttons for what dragging and swiping do. It stays open after a move, so that a row can be moved several times. */
+/** Button equivalents of the drag and swipe gestures. It stays open after a move, so that a row can be moved several times. */
 export function RowOptionsSheet({ item: { row, rowIndex, section }, onClose }) {
   const closeAndRun = useCloseAndRun(onClose)
   const { labels, moveActions, removeRow } = useShoppingRow(row)

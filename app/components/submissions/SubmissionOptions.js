@@ -1,8 +1,8 @@
 import { useState } from 'react'
 import { useToast } from '../../context/ToastContext'
 import { getErrorMessage } from '../../domain/community/errorMessages'
-import { canEdit } from '../../domain/community/submissionRows'
-import { useRowDeletion } from '../../hooks/contribute/useRowDeletion'
+import { canEditSubmission } from '../../domain/community/submissionRows'
+import { useSubmissionDeletion } from '../../hooks/submissions/useSubmissionDeletion'
 import { ConfirmDialog } from '../core/ConfirmDialog'
 import { Row } from '../core/Row'
 import { RowGroup } from '../core/RowGroup'
@@ -29,7 +29,7 @@ function getDeletionLabels({ name, status, submission }) {
 /** The menu of a SubmissionRow, and the confirmation that follows Delete. It is open while it is mounted. */
 export function SubmissionOptions({ row, onOpen, onClose }) {
   const showToast = useToast()
-  const deletion = useRowDeletion({ onDeleted: handleDeleted })
+  const deletion = useSubmissionDeletion({ onDeleted: handleDeleted })
   const [isConfirming, setIsConfirming] = useState(false)
   const labels = getDeletionLabels(row)
 
@@ -59,7 +59,7 @@ export function SubmissionOptions({ row, onOpen, onClose }) {
   return (
     <Sheet title={row.name} onClose={onClose}>
       <RowGroup>
-        {canEdit(row) ? (
+        {canEditSubmission(row) ? (
           <Row icon='pencil-outline' label='Edit' onPress={handleOpen} />
         ) : (
           <Row icon='eye-outline' label='View' onPress={handleOpen} />

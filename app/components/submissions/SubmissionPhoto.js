@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { usePhotoSource } from '../../hooks/contribute/usePhotoSource'
+import { usePhotoSource } from '../../hooks/submissions/usePhotoSource'
 import * as colors from '../../style/colors'
 import { Icon } from '../core/Icon'
 import { Photo } from '../core/Photo'

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native'
 import { useServices } from '../../context/ServicesContext'
-import { formatClock } from '../../domain/cooking/timerText'
+import { formatClock } from '../../domain/text'
 import { useOutboxActivity } from '../../hooks/contribute/useOutbox'
 import { useSecondsUntil } from '../../hooks/useSecondsUntil'
 import * as spacing from '../../style/spacing'
@@ -19,7 +19,7 @@ function RetryStatus({ retryAtMs }) {
   )
 }
 
-/** What the outbox is doing about a queued recipe. Offline it does nothing, and the screen's banner says so. */
+/** The upload progress or retry countdown of a queued recipe. Renders nothing offline, where the screen has a banner. */
 export function UploadStatus({ submissionId }) {
   const { sendingId, progress, retryAtMs } = useOutboxActivity()
 

@@ -29,7 +29,7 @@ function BackgroundAlertNotice() {
   return null
 }
 
-/** Lists timers in the order given, so that pausing one does not move it from under the finger. */
+/** Lists timers in the order given, so that pausing one does not change its position. */
 export function TimerSheet({ timers, onClose }) {
   return (
     <Sheet title='Timers' onClose={onClose}>

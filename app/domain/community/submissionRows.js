@@ -57,7 +57,7 @@ export function buildSubmissionRows(outboxItems, submissions) {
   return [...outboxRows, ...serverRows].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))
 }
 
-export function canEdit(row) {
+export function canEditSubmission(row) {
   return EDITABLE_STATUSES.includes(row.status)
 }
 

@@ -1,5 +1,5 @@
+import { NUMBER_WORDS, NUMERAL, parseNumberWords } from '../quantity/numbers'
 import { parseQuantity } from '../quantity/parseQuantity'
-import { NUMBER_WORDS, NUMERAL, parseNumberWords } from './numbers'
 import { findTimerVerb } from './timerVerb'
 
 const MAX_DURATION_SEC = 48 * 3600

@@ -2,7 +2,7 @@ import { getLineageIds } from '../catalog'
 import { splitWords } from '../search/words'
 
 const PUNCTUATION = /([,.;:()])/
-// A cook leaves out such a last word: "the sirloin" for sirloin steak, "the cinnamon" for cinnamon stick.
+// Steps often omit such a last word: "the sirloin" for sirloin steak, "the cinnamon" for cinnamon stick.
 const OPTIONAL_LAST_WORDS = tokenizeText('steak sauce paste extract pod stick mushroom cheese seed sheet')
 // Alone, such a last word more often means something else in a step: "the sauce", "the juices".
 const AMBIGUOUS_LAST_WORDS = tokenizeText(

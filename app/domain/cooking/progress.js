@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 
-// Long enough for an overnight marinade, short enough that next week's cooking starts from step 1.
+// Exceeds an overnight marinade. Older progress is ignored, so the recipe restarts at step 1.
 const MAX_PROGRESS_AGE_DAYS = 2
 
 /**
@@ -21,7 +21,7 @@ export function removeProgress(entries, recipeId) {
   return entries.filter(entry => entry.recipeId !== recipeId)
 }
 
-export function saveProgress(entries, entry, nowMs) {
+export function upsertProgress(entries, entry, nowMs) {
   return [{ ...entry, updatedAtMs: nowMs }, ...getRecentProgress(removeProgress(entries, entry.recipeId), nowMs)]
 }
 

@@ -1,6 +1,6 @@
 import { formatFraction } from '../quantity/formatNumber'
+import { NUMERAL, SMALL_NUMBER_WORDS } from '../quantity/numbers'
 import { parseQuantity } from '../quantity/parseQuantity'
-import { NUMERAL, SMALL_NUMBER_WORDS } from './numbers'
 
 const FRACTION_WORDS = {
   '⅛': 'an eighth',

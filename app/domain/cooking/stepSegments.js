@@ -1,6 +1,6 @@
 import { convertMeasurements } from '../quantity/convertMeasurements'
+import { bindNumbersToUnits } from '../quantity/numbers'
 import { findDurations } from './durations'
-import { bindNumbersToUnits } from './numbers'
 import { buildTimerPresets } from './timers'
 
 /**

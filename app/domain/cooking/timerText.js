@@ -1,15 +1,4 @@
-import { capitalize, formatCount } from '../text'
-
-function splitSeconds(totalSec) {
-  return { hour: Math.floor(totalSec / 3600), minute: Math.floor(totalSec / 60) % 60, second: totalSec % 60 }
-}
-
-/** @returns {string} For example "0:45", "5:00" or "1:30:00". */
-export function formatClock(totalSec) {
-  const { hour, minute, second } = splitSeconds(totalSec)
-  const padDigits = value => String(value).padStart(2, '0')
-  return hour > 0 ? `${hour}:${padDigits(minute)}:${padDigits(second)}` : `${minute}:${padDigits(second)}`
-}
+import { capitalize, formatCount, splitSeconds } from '../text'
 
 /** @returns {string} For example "1 hour 30 minutes". */
 export function formatSpokenDuration(totalSec) {

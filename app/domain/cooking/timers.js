@@ -65,15 +65,15 @@ export function getAlertDelays(deadlineMs, nowMs) {
   return ALERT_OFFSETS_MS.map(offsetMs => deadlineMs + offsetMs - nowMs).filter(delayMs => delayMs >= 0)
 }
 
-/** Replaces an earlier run of preset. It also dismisses the recipe's expired timers, since the cook has moved on. */
+/** Replaces an earlier run of preset, and removes the expired timers with the same recipeId. */
 export function startTimer(timers, preset, nowMs) {
   const keptTimers = timers.filter(
     timer => timer.recipeId !== preset.recipeId || getTimerStatus(timer, nowMs) !== 'expired',
   )
-  return insertTimer(keptTimers, { ...preset, deadlineMs: nowMs + preset.durationSec * 1000, pausedAtMs: null })
+  return upsertTimer(keptTimers, { ...preset, deadlineMs: nowMs + preset.durationSec * 1000, pausedAtMs: null })
 }
 
-export function insertTimer(timers, timer) {
+export function upsertTimer(timers, timer) {
   return [...stopTimer(timers, timer), timer]
 }
 

@@ -1,5 +1,5 @@
-/** The first phrase of each command is the one that the app teaches. The rest are variants and common mishearings. */
-export const PHRASES_BY_COMMAND = {
+/** The first phrase of each command is displayed in the app. The rest are variants and common recognition errors. */
+const PHRASES_BY_COMMAND = {
   next: ['next', 'next step', 'finish'],
   back: ['back', 'go back', 'previous', 'previous step'],
   repeat: ['repeat', 'repeat that', 'repeat step', 'say that again'],

@@ -1,7 +1,7 @@
 /**
  * @typedef {object} PantryItem
  * @property {string} ingredientId
- * @property {string} name Stored so that the item outlasts the ingredient's removal from the catalog.
+ * @property {string} name Displayed even after the ingredient is removed from the catalog.
  * @property {string} addedAt An ISO 8601 timestamp.
  */
 
@@ -20,7 +20,7 @@ const COMMON_INGREDIENT_IDS = [
   'sugar',
 ]
 
-export function hasPantryItem(items, ingredientId) {
+function hasPantryItem(items, ingredientId) {
   return items.some(item => item.ingredientId === ingredientId)
 }
 

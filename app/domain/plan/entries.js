@@ -34,7 +34,7 @@ export function removeEntry(entries, entryId) {
 }
 
 /** Adds newEntry, replacing the entry in its slot. */
-export function putEntry(entries, newEntry) {
+export function upsertEntry(entries, newEntry) {
   return [...removeEntry(entries, findEntry(entries, newEntry)?.id), newEntry]
 }
 

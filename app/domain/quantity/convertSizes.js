@@ -10,7 +10,7 @@ const FOLLOWING_NOUN =
   /^ (?!(?:thick|wide|long|high|deep|apart|across|each|of|in|on|at|to|from|with|between|and|or)\b)\p{L}/u
 const LITERS = /(?<=\d) l\b/gi
 
-/** Rounds as a cook measures: to an eighth of an inch below ½ inch, a quarter below 4 inches, and a whole inch above. */
+/** Rounds to an eighth of an inch below ½ inch, a quarter below 4 inches, and a whole inch above. */
 function formatInches(millimeters) {
   const inches = millimeters / MILLIMETERS_PER_INCH
   if (inches >= 4) {

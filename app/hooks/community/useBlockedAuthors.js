@@ -2,7 +2,7 @@ import { useToast } from '../../context/ToastContext'
 import { blockedAuthorsCollection } from '../../store/collections/blockedAuthors'
 import { useCollection } from '../useCollection'
 
-function omitAuthor(authors, authorId) {
+function removeAuthor(authors, authorId) {
   return authors.filter(author => author.authorId !== authorId)
 }
 
@@ -12,14 +12,14 @@ export function useBlockedAuthors() {
   const isAuthorBlocked = ({ authorId }) => blockedAuthors.some(author => author.authorId === authorId)
 
   async function unblockAuthor({ authorId, authorName }) {
-    if (await updateBlockedAuthors(authors => omitAuthor(authors, authorId))) {
+    if (await updateBlockedAuthors(authors => removeAuthor(authors, authorId))) {
       showToast(`${authorName} is unblocked`)
     }
   }
 
   async function blockAuthor({ authorId, authorName }) {
     const author = { authorId, authorName }
-    if (await updateBlockedAuthors(authors => [...omitAuthor(authors, authorId), author])) {
+    if (await updateBlockedAuthors(authors => [...removeAuthor(authors, authorId), author])) {
       showToast(`${authorName} is blocked on this phone`, { label: 'Undo', onPress: () => unblockAuthor(author) })
     }
   }

@@ -2,7 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query'
 import { useEffect, useMemo } from 'react'
 import { useServices } from '../../context/ServicesContext'
 import { createCommunityQuery } from '../../store/community/serverQueries'
-import { useVisibleRecipes } from '../search/useVisibleRecipes'
+import { useVisibleRecipes } from '../exclusions/useVisibleRecipes'
 import { useBlockedAuthors } from './useBlockedAuthors'
 
 const MIN_SCROLLABLE_COUNT = 4

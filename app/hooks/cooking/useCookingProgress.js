@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react'
-import { getInitialProgress, removeProgress, saveProgress } from '../../domain/cooking/progress'
+import { getInitialProgress, removeProgress, upsertProgress } from '../../domain/cooking/progress'
 import { cookingProgressCollection } from '../../store/collections/cookingProgress'
 import { useCollection } from '../useCollection'
 
@@ -9,7 +9,7 @@ export function useCookingProgress(recipe) {
   const [initialProgress] = useState(() => getInitialProgress(entries, recipe, Date.now()))
 
   const storeProgress = useCallback(
-    progress => updateEntries(stored => saveProgress(stored, { ...progress, recipeId: recipe.id }, Date.now())),
+    progress => updateEntries(stored => upsertProgress(stored, { ...progress, recipeId: recipe.id }, Date.now())),
     [recipe.id, updateEntries],
   )
   const clearProgress = useCallback(

@@ -4,7 +4,7 @@ import { createPlayback, isReading, reducePlayback } from '../../domain/cooking/
 import { useUtterance } from './useUtterance'
 
 /**
- * Reads steps aloud, or hands them to the screen reader when one is on.
+ * Reads steps aloud, or announces them through the screen reader when one is enabled.
  *
  * @param {import('../../domain/cooking/guide').CookingStep[]} steps
  * @param {{ initialStepIndex: number, isVisible: boolean }} options Reading pauses when isVisible turns false.

@@ -1,8 +1,8 @@
 import { useState } from 'react'
 import { resolveTimerCommand } from '../../domain/cooking/timerCommands'
 import { isPresetIdle } from '../../domain/cooking/timers'
-import { useClockValue } from '../timers/useClockValue'
 import { useTimers } from '../timers/useTimers'
+import { useClockValue } from '../useClockValue'
 
 /** @param {import('../../domain/cooking/timers').TimerPreset[]} presets Those of the current step. */
 export function useStepTimers(presets) {

@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO'
 import { useToast } from '../../context/ToastContext'
-import { canContinue, getRecentProgress, removeProgress, saveProgress } from '../../domain/cooking/progress'
+import { canContinue, getRecentProgress, removeProgress, upsertProgress } from '../../domain/cooking/progress'
 import { cookingProgressCollection } from '../../store/collections/cookingProgress'
 import { useCollection } from '../useCollection'
 import { useRecipeLookup } from '../useRecipeLookup'
@@ -17,7 +17,7 @@ export function useUnfinishedRecipes() {
     .filter(({ progress, recipe }) => canContinue(progress, recipe))
 
   async function discardProgress(progress) {
-    const restoreProgress = () => updateEntries(stored => saveProgress(stored, progress, Date.now()))
+    const restoreProgress = () => updateEntries(stored => upsertProgress(stored, progress, Date.now()))
     if (await updateEntries(stored => removeProgress(stored, progress.recipeId))) {
       showToast('Progress cleared', { label: 'Undo', onPress: restoreProgress })
     }

@@ -5,7 +5,7 @@ import { useVoiceSetting } from './useVoiceSetting'
 
 /**
  * @param {object} options
- * @param {boolean} options.canListen Must be false while the app speaks, so that it never obeys itself.
+ * @param {boolean} options.canListen Must be false during speech output, which would be recognized as commands.
  * @param {(command: import('../../domain/cooking/voiceCommands').VoiceCommand) => void} options.onCommand
  * @returns isCommandPending is true from the first word of a command until its end.
  */

@@ -6,7 +6,7 @@ import { useSettings } from '../useSettings'
 
 const STATUS_QUERY_KEY = ['recognitionStatus']
 
-/** The voice commands setting, and whether the phone can honor it. The status is read again on each return to the app. */
+/** The voice commands setting, and whether the device supports it. The status is read again on each return to the app. */
 export function useVoiceSetting() {
   const { notifications, speechRecognition } = useServices().adapters
   const { isScreenReaderEnabled } = useAnnouncer()
@@ -19,7 +19,7 @@ export function useVoiceSetting() {
     networkMode: 'always',
   })
 
-  // The app cannot tell when a screen reader is speaking, so the microphone would hear it read "Next".
+  // Screen reader speech is not detectable, so the recognizer would transcribe its "Next" as a command.
   const status = isScreenReaderEnabled ? 'screenReaderEnabled' : recognitionStatus
 
   async function enableVoiceCommands() {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react'
 import { indexById } from '../../domain/catalog'
 import { rankRecipes } from '../../domain/pantry/rankRecipes'
-import { useVisibleRecipes } from '../search/useVisibleRecipes'
+import { useVisibleRecipes } from '../exclusions/useVisibleRecipes'
 import { useCatalog } from '../useCatalog'
 
 /** @returns hiddenCount is the number of matching recipes that the exclusions hide. */

@@ -1,7 +1,7 @@
 import { useServices } from '../../context/ServicesContext'
 import { useToast } from '../../context/ToastContext'
 import { formatSlot } from '../../domain/plan/dates'
-import { findEntry, putEntry, removeEntry, restoreEntry, setEntryServings } from '../../domain/plan/entries'
+import { findEntry, upsertEntry, removeEntry, restoreEntry, setEntryServings } from '../../domain/plan/entries'
 import { menuPlanCollection } from '../../store/collections/menuPlan'
 import { useCollection } from '../useCollection'
 import { useSaveRecipeCopy } from '../useSaveRecipeCopy'
@@ -20,7 +20,7 @@ export function usePlanEdits({ announcesAddition = false } = {}) {
   async function planMeal(recipe, { date, slot, servings = recipe.servings }) {
     const entry = { id: ids.createId(), date, slot, recipeId: recipe.id, recipeName: recipe.name, servings }
     const replacedEntry = findEntry(entries, entry)
-    const isSaved = (await saveRecipeCopy(recipe)) && (await updateEntries(stored => putEntry(stored, entry)))
+    const isSaved = (await saveRecipeCopy(recipe)) && (await updateEntries(stored => upsertEntry(stored, entry)))
     if (!isSaved) {
       return
     }

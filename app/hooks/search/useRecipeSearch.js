@@ -1,6 +1,6 @@
 import { useMemo } from 'react'
 import { searchRecipes } from '../../domain/search/searchRecipes'
-import { useExclusions } from './useExclusions'
+import { useExclusions } from '../exclusions/useExclusions'
 import { useSearchIndex } from './useSearchIndex'
 
 /**

@@ -1,6 +1,6 @@
 import { useMemo } from 'react'
 import { suggestRelaxations } from '../../domain/search/suggestRelaxations'
-import { useExclusions } from './useExclusions'
+import { useExclusions } from '../exclusions/useExclusions'
 import { useSearchIndex } from './useSearchIndex'
 
 /** @returns {ReturnType<typeof suggestRelaxations>} The changes that would give criteria some results. */

@@ -26,7 +26,7 @@ export function useSearch({ initialQuery = '', category } = {}) {
   const [refineTab, setRefineTab] = useState(null)
   const result = useRecipeSearch(form.criteria)
 
-  // The leading edge answers a lone keystroke at once; the rest of a burst waits for its end.
+  // A single keystroke runs on the leading edge; further keystrokes of a burst run on the trailing edge.
   const scheduleSearch = useMemo(() => debounce(() => setForm(applyText), DEBOUNCE_DELAY_MS, { leading: true }), [])
   useEffect(() => scheduleSearch.cancel, [scheduleSearch])
 

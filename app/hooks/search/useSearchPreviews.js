@@ -1,6 +1,6 @@
 import { useMemo } from 'react'
 import { previewSearches } from '../../domain/search/previewSearches'
-import { useExclusions } from './useExclusions'
+import { useExclusions } from '../exclusions/useExclusions'
 import { useSearchIndex } from './useSearchIndex'
 
 /** @returns {ReturnType<typeof previewSearches>} */

@@ -76,7 +76,7 @@ export function useRowDrag(listRef, items, bottomClearance) {
       frameIdRef.current = requestAnimationFrame(() => runFrame(timeMs))
     }
 
-    // handlerTag identifies a gesture, so that a second finger on another row is ignored.
+    // handlerTag identifies a gesture, so that a concurrent gesture on another row is ignored.
     const isActiveGesture = event => dragRef.current?.handlerTag === event.handlerTag
 
     return {

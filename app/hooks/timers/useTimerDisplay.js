@@ -1,6 +1,7 @@
 import { getRemainingSec, getTimerStatus } from '../../domain/cooking/timers'
-import { describeTimer, formatClock, formatTimerName } from '../../domain/cooking/timerText'
-import { useClockValue } from './useClockValue'
+import { describeTimer, formatTimerName } from '../../domain/cooking/timerText'
+import { formatClock } from '../../domain/text'
+import { useClockValue } from '../useClockValue'
 
 /** @param {import('../../domain/cooking/timers').Timer} timer */
 export function useTimerDisplay(timer) {

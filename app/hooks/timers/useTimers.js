@@ -23,7 +23,7 @@ export function useTimers() {
     }
   }
 
-  /** A stray tap must not reset a timer that has been running for hours. */
+  /** Does not restart a timer that has time left, so that an accidental press cannot reset it. */
   function startIdleTimer(preset) {
     return timerRules.isPresetIdle(timers, preset, Date.now())
       ? startTimer(preset)
@@ -32,7 +32,7 @@ export function useTimers() {
 
   async function stopTimerWithUndo(timer) {
     if (await applyRule(timerRules.stopTimer, timer)) {
-      showToast('Timer canceled', { label: 'Undo', onPress: () => applyRule(timerRules.insertTimer, timer) })
+      showToast('Timer canceled', { label: 'Undo', onPress: () => applyRule(timerRules.upsertTimer, timer) })
     }
   }
 

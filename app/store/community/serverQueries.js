@@ -3,7 +3,7 @@ import { fetchPendingPage, fetchReportPage } from '../../api/moderation'
 import { fetchOwnSubmissions } from '../../api/submissions'
 
 export const SERVER_KEY = ['server']
-export const COMMUNITY_KEY = [...SERVER_KEY, 'community']
+const COMMUNITY_KEY = [...SERVER_KEY, 'community']
 /** Every key under this one continues with a userId, so one account cannot read another's entry. */
 export const ACCOUNT_KEY = [...SERVER_KEY, 'account']
 

@@ -1,4 +1,4 @@
-import { buildSubmissionRows, canEdit, formatLastChange } from '../../../app/domain/community/submissionRows'
+import { buildSubmissionRows, canEditSubmission, formatLastChange } from '../../../app/domain/community/submissionRows'
 import { buildOutboxItem, buildSubmission, buildValues } from '../../support/communityFactories'
 
 test('lists the most recently changed row first', () => {
@@ -46,8 +46,8 @@ test.each([
   ['rejected', true],
   ['pending', false],
   ['approved', false],
-])('for a %s row, canEdit is %s', (status, expected) => {
-  expect(canEdit({ status })).toBe(expected)
+])('for a %s row, canEditSubmission is %s', (status, expected) => {
+  expect(canEditSubmission({ status })).toBe(expected)
 })
 
 test.each([

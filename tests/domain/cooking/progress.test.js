@@ -1,4 +1,4 @@
-import { getInitialProgress, saveProgress } from '../../../app/domain/cooking/progress'
+import { getInitialProgress, upsertProgress } from '../../../app/domain/cooking/progress'
 import { buildProgress, MINUTE_MS } from '../../support/cookingFactories'
 import { buildRecipe } from '../../support/factories'
 
@@ -7,14 +7,14 @@ const DAY_MS = 24 * 60 * MINUTE_MS
 test('keeps one entry for each recipe, newest first', () => {
   const entries = [buildProgress({ recipeId: 'borscht' }), buildProgress({ stepIndex: 0 })]
 
-  expect(saveProgress(entries, buildProgress({ stepIndex: 1 }), 5)).toMatchObject([
+  expect(upsertProgress(entries, buildProgress({ stepIndex: 1 }), 5)).toMatchObject([
     { recipeId: 'seared-steak', stepIndex: 1, updatedAtMs: 5 },
     { recipeId: 'borscht' },
   ])
 })
 
 test('drops expired entries when saving', () => {
-  expect(saveProgress([buildProgress({ recipeId: 'borscht' })], buildProgress(), 3 * DAY_MS)).toHaveLength(1)
+  expect(upsertProgress([buildProgress({ recipeId: 'borscht' })], buildProgress(), 3 * DAY_MS)).toHaveLength(1)
 })
 
 test.each([

@@ -1,18 +1,5 @@
-import {
-  buildTimerNotifications,
-  formatClock,
-  formatSpokenDuration,
-  formatTimerName,
-} from '../../../app/domain/cooking/timerText'
+import { buildTimerNotifications, formatSpokenDuration, formatTimerName } from '../../../app/domain/cooking/timerText'
 import { buildTimer } from '../../support/cookingFactories'
-
-test.each([
-  [45, '0:45'],
-  [300, '5:00'],
-  [5400, '1:30:00'],
-])('shows %i s as %s', (totalSec, expectedText) => {
-  expect(formatClock(totalSec)).toBe(expectedText)
-})
 
 test.each([
   [61, '1 minute 1 second'],

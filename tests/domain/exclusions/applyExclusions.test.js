@@ -1,14 +1,10 @@
 import { applyExclusions } from '../../../app/domain/exclusions/applyExclusions'
 import { catalog } from '../../support/catalog'
-import { buildCommunityRecipe, buildCommunityRow, buildIngredientRow, buildRecipe } from '../../support/factories'
+import { buildCommunityRecipe, buildCommunityRow, buildRecipe, buildRecipeFromIds } from '../../support/factories'
 import { excludeIngredient, excludeTag } from '../../support/search'
 
 function isHidden(recipe, exclusion) {
   return applyExclusions([recipe], [exclusion], catalog).recipes.length === 0
-}
-
-function buildRecipeWith(ingredientId) {
-  return buildRecipe({ id: ingredientId, ingredients: [buildIngredientRow({ ingredientId })] })
 }
 
 function buildCommunityRecipeWith(rowOverrides) {
@@ -27,7 +23,7 @@ test.each([
   ['milk', 'cheddar'],
   ['anchovy', 'kimchi'],
 ])('excluding %s hides a recipe with %s', (excludedId, ingredientId) => {
-  expect(isHidden(buildRecipeWith(ingredientId), excludeIngredient(excludedId))).toBe(true)
+  expect(isHidden(buildRecipeFromIds(ingredientId), excludeIngredient(excludedId))).toBe(true)
 })
 
 test.each([
@@ -36,7 +32,7 @@ test.each([
   ['beef-stock', 'flank-steak'],
   ['milk', 'coconut-milk'],
 ])('excluding %s keeps a recipe with %s', (excludedId, ingredientId) => {
-  expect(isHidden(buildRecipeWith(ingredientId), excludeIngredient(excludedId))).toBe(false)
+  expect(isHidden(buildRecipeFromIds(ingredientId), excludeIngredient(excludedId))).toBe(false)
 })
 
 test.each([
@@ -45,7 +41,7 @@ test.each([
   ['fish', 'fish-sauce'],
   ['fish', 'worcestershire-sauce'],
 ])('excluding the allergen %s hides a recipe with %s', (allergenId, ingredientId) => {
-  const recipe = buildRecipeWith(catalog.ingredientsById.get(ingredientId).id)
+  const recipe = buildRecipeFromIds(catalog.ingredientsById.get(ingredientId).id)
 
   expect(isHidden(recipe, excludeTag(allergenId))).toBe(true)
 })
@@ -58,7 +54,7 @@ test.each(['savory', 'main', 'fry', 'dinner', 'american', 'low-carb'])(
 )
 
 test('returns the visible recipes in order, with the number hidden', () => {
-  const [rice, cayenne, potato] = ['rice', 'cayenne', 'potato'].map(buildRecipeWith)
+  const [rice, cayenne, potato] = ['rice', 'cayenne', 'potato'].map(id => buildRecipeFromIds(id))
 
   const result = applyExclusions([rice, cayenne, potato], [excludeIngredient('chili')], catalog)
 

@@ -1,9 +1,10 @@
 import { getUnlistedRows, rankRecipes } from '../../../app/domain/pantry/rankRecipes'
 import { catalog } from '../../support/catalog'
-import { addRecipe, buildPantry, buildRecipeWith, buildShoppingList } from '../../support/planning'
+import { buildRecipeFromIds } from '../../support/factories'
+import { addRecipe, buildPantry, buildShoppingList } from '../../support/planning'
 
-function buildRecipeFromIds(name, ingredientIds) {
-  return buildRecipeWith(name, ...ingredientIds.map(ingredientId => [100, 'g', ingredientId]))
+function buildNamedRecipe(name, ingredientIds) {
+  return { ...buildRecipeFromIds(...ingredientIds), id: name.toLowerCase(), name }
 }
 
 function rankRecipeNames(recipes, pantryIds) {
@@ -21,16 +22,16 @@ describe('rankRecipes', () => {
     ['an ingredient in two rows counts once', ['beef'], ['flank-steak', 'soy-sauce', 'soy-sauce'], 0.5, ['soy-sauce']],
     ['an item that left the catalog is ignored', ['beef', 'samphire'], ['flank-steak'], 1, []],
   ])('%s', (_, pantryIds, ingredientIds, score, missingIngredientIds) => {
-    const recipe = buildRecipeFromIds('Dinner', ingredientIds)
+    const recipe = buildNamedRecipe('Dinner', ingredientIds)
 
     expect(rankRecipes([recipe], buildPantry(...pantryIds), catalog)).toEqual([{ recipe, score, missingIngredientIds }])
   })
 
   test('sorts by descending score', () => {
     const recipes = [
-      buildRecipeFromIds('Third', ['onion', 'rice', 'egg']),
-      buildRecipeFromIds('All', ['onion', 'garlic']),
-      buildRecipeFromIds('Half', ['onion', 'rice']),
+      buildNamedRecipe('Third', ['onion', 'rice', 'egg']),
+      buildNamedRecipe('All', ['onion', 'garlic']),
+      buildNamedRecipe('Half', ['onion', 'rice']),
     ]
 
     expect(rankRecipeNames(recipes, ['onion', 'garlic'])).toEqual(['All', 'Half', 'Third'])
@@ -38,22 +39,22 @@ describe('rankRecipes', () => {
 
   test('breaks a tie by the count of missing ingredients', () => {
     const recipes = [
-      buildRecipeFromIds('Two missing', ['onion', 'garlic', 'rice', 'egg']),
-      buildRecipeFromIds('One missing', ['onion', 'rice']),
+      buildNamedRecipe('Two missing', ['onion', 'garlic', 'rice', 'egg']),
+      buildNamedRecipe('One missing', ['onion', 'rice']),
     ]
 
     expect(rankRecipeNames(recipes, ['onion', 'garlic'])).toEqual(['One missing', 'Two missing'])
   })
 
   test('omits recipes with a score of 0', () => {
-    const recipes = [buildRecipeFromIds('Rice', ['rice', 'salt']), buildRecipeFromIds('Brine', ['water', 'salt'])]
+    const recipes = [buildNamedRecipe('Rice', ['rice', 'salt']), buildNamedRecipe('Brine', ['water', 'salt'])]
 
     expect(rankRecipeNames(recipes, ['onion', 'salt'])).toEqual([])
   })
 })
 
 describe('getUnlistedRows', () => {
-  const recipe = buildRecipeFromIds('Bowl', ['flank-steak', 'rice', 'egg'])
+  const recipe = buildNamedRecipe('Bowl', ['flank-steak', 'rice', 'egg'])
   const match = { recipe, missingIngredientIds: ['rice', 'egg'] }
 
   test('omits a missing row that is on the shopping list for this recipe', () => {
@@ -63,7 +64,7 @@ describe('getUnlistedRows', () => {
   })
 
   test('includes a missing row that is on the shopping list for another recipe', () => {
-    const lines = buildShoppingList(buildRecipeFromIds('Pilaf', ['rice']))
+    const lines = buildShoppingList(buildNamedRecipe('Pilaf', ['rice']))
 
     expect(getUnlistedRows(match, lines).map(row => row.ingredientId)).toEqual(['rice', 'egg'])
   })

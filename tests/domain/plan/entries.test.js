@@ -1,7 +1,7 @@
 import {
   getDefaultSlot,
   getEntriesOnDates,
-  putEntry,
+  upsertEntry,
   removeEntry,
   restoreEntry,
   setEntryServings,
@@ -23,12 +23,12 @@ test('getEntriesOnDates omits other dates', () => {
   expect(getEntriesOnDates([TUESDAY_LUNCH, MONDAY_DINNER], ['2027-01-12'])).toEqual([TUESDAY_LUNCH])
 })
 
-test('putEntry fills an empty slot', () => {
-  expect(putEntry([MONDAY_LUNCH], MONDAY_DINNER)).toEqual([MONDAY_LUNCH, MONDAY_DINNER])
+test('upsertEntry fills an empty slot', () => {
+  expect(upsertEntry([MONDAY_LUNCH], MONDAY_DINNER)).toEqual([MONDAY_LUNCH, MONDAY_DINNER])
 })
 
-test('putEntry replaces the entry of an occupied slot', () => {
-  expect(putEntry([MONDAY_DINNER, MONDAY_LUNCH], NEW_MONDAY_DINNER)).toEqual([MONDAY_LUNCH, NEW_MONDAY_DINNER])
+test('upsertEntry replaces the entry of an occupied slot', () => {
+  expect(upsertEntry([MONDAY_DINNER, MONDAY_LUNCH], NEW_MONDAY_DINNER)).toEqual([MONDAY_LUNCH, NEW_MONDAY_DINNER])
 })
 
 test('removeEntry keeps the other entries', () => {

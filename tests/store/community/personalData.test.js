@@ -6,23 +6,18 @@ import {
   createOwnSubmissionsQuery,
   createPendingQuery,
 } from '../../../app/store/community/serverQueries'
-import {
-  buildErrorBody,
-  buildOutboxItem,
-  buildServerRecipe,
-  buildSubmission,
-  SAM,
-} from '../../support/communityFactories'
+import { buildErrorBody, buildOutboxItem, buildSubmission, SAM } from '../../support/communityFactories'
 import { createDelayedReply, createSignedInServices, restartServices } from '../../support/communityServices'
+import { buildBookmarks, buildCommunityRecipe } from '../../support/factories'
 import { launchSync } from '../../support/sync'
 
 const PERSIST_THROTTLE_MS = 1000
-const recipeCopy = buildServerRecipe()
+const recipeCopy = buildCommunityRecipe()
 
 async function createServicesWithData() {
   const services = await createSignedInServices({
     stored: {
-      bookmarks: [{ recipeId: recipeCopy.id, createdAt: '2027-01-08T18:00:00.000Z' }],
+      bookmarks: buildBookmarks([recipeCopy.id]),
       outbox: [buildOutboxItem({ status: 'draft' })],
       recipeCopies: [recipeCopy],
     },
@@ -56,8 +51,12 @@ describe('the saved copy of server data', () => {
   test('holds only the first page of Community', async () => {
     const services = await createServicesWithData()
     const { apiClient, apiMock, queryClient } = services
-    apiMock.onGet('/community').replyOnce(200, { items: [buildServerRecipe({ name: 'Page one' })], nextCursor: 'next' })
-    apiMock.onGet('/community').replyOnce(200, { items: [buildServerRecipe({ name: 'Page two' })], nextCursor: null })
+    apiMock
+      .onGet('/community')
+      .replyOnce(200, { items: [buildCommunityRecipe({ name: 'Page one' })], nextCursor: 'next' })
+    apiMock
+      .onGet('/community')
+      .replyOnce(200, { items: [buildCommunityRecipe({ name: 'Page two' })], nextCursor: null })
 
     await queryClient.fetchInfiniteQuery({ ...createCommunityQuery(apiClient), pages: 2 })
 
@@ -66,7 +65,7 @@ describe('the saved copy of server data', () => {
 
   test('restores the newest submissions of a list that exceeds the row limit of Android', async () => {
     const services = await createServicesWithData()
-    const recipe = buildServerRecipe({ steps: Array(50).fill('牛'.repeat(1000)) })
+    const recipe = buildCommunityRecipe({ steps: Array(50).fill('牛'.repeat(1000)) })
     const submissions = Array.from({ length: 20 }, (_, index) => buildSubmission({ id: `id-${index}`, recipe }))
     const { queryKey } = createOwnSubmissionsQuery(services.apiClient, SAM.userId)
     services.queryClient.setQueryData(queryKey, submissions)

@@ -4,7 +4,7 @@ import { useServices } from '../../context/ServicesContext'
 import { buildSubmissionRows } from '../../domain/community/submissionRows'
 import { createOwnSubmissionsQuery } from '../../store/community/serverQueries'
 import { useSession } from '../account/useSession'
-import { useOutboxItems } from './useOutbox'
+import { useOutboxItems } from '../contribute/useOutbox'
 
 export function useOwnSubmissions() {
   const { apiClient } = useServices()

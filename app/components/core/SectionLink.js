@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native'
 import * as spacing from '../../style/spacing'
-import { TextButton } from '../core/TextButton'
+import { TextButton } from './TextButton'
 
 /** A button beside a section's title that does not make the title's row taller. */
 export function SectionLink(buttonProps) {

@@ -3,7 +3,7 @@ import { deleteSubmission } from '../../api/submissions'
 import { useServices } from '../../context/ServicesContext'
 
 /** @returns A mutation that takes a SubmissionRow. */
-export function useRowDeletion({ onDeleted }) {
+export function useSubmissionDeletion({ onDeleted }) {
   const { apiClient, drafts, outbox, serverCache } = useServices()
 
   async function deleteFromServer({ id, recipe }) {

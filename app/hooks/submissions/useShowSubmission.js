@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useServices } from '../../context/ServicesContext'
 import { useToast } from '../../context/ToastContext'
-import { canEdit } from '../../domain/community/submissionRows'
+import { canEditSubmission } from '../../domain/community/submissionRows'
 import { useShowRecipe } from '../useShowRecipe'
 
 /** @returns A function that opens a SubmissionRow: in the form if it can be edited, and otherwise for reading. */
@@ -16,7 +16,7 @@ export function useShowSubmission() {
 
     if (outbox.getActivity().sendingId === submissionId) {
       showToast('This recipe is being sent right now.')
-    } else if (canEdit(row)) {
+    } else if (canEditSubmission(row)) {
       navigation.navigate('Contribute', { submissionId, rejectedSubmission: submission })
     } else if (status === 'approved') {
       showRecipe(submission.recipe)

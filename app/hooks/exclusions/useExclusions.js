@@ -5,7 +5,7 @@ import { exclusionsCollection } from '../../store/collections/exclusions'
 import { useCatalog } from '../useCatalog'
 import { useCollection } from '../useCollection'
 
-function omitExclusion(exclusions, omittedExclusion) {
+function removeExclusion(exclusions, omittedExclusion) {
   return exclusions.filter(exclusion => !isSameExclusion(exclusion, omittedExclusion))
 }
 
@@ -20,15 +20,15 @@ export function useExclusions() {
   }
 
   function addExclusion(exclusion) {
-    return updateExclusions(stored => [exclusion, ...omitExclusion(stored, exclusion)])
+    return updateExclusions(stored => [exclusion, ...removeExclusion(stored, exclusion)])
   }
 
-  async function removeExclusion(exclusion) {
-    if (await updateExclusions(stored => omitExclusion(stored, exclusion))) {
+  async function removeExclusionWithUndo(exclusion) {
+    if (await updateExclusions(stored => removeExclusion(stored, exclusion))) {
       const undoAction = { label: 'Undo', onPress: () => addExclusion(exclusion) }
       showToast(`No longer excluding ${getExclusionName(exclusion, catalog)}`, undoAction)
     }
   }
 
-  return { exclusions, isExcluded, addExclusion, removeExclusion }
+  return { exclusions, isExcluded, addExclusion, removeExclusionWithUndo }
 }
