@@ -8,7 +8,7 @@ body: |
   about half of that.
 
   It is worth closing the gap. Fiber keeps digestion regular, feeds the bacteria in your gut and makes a meal more
-  filling. People who eat plenty of it tend to have lower rates of heart disease, type 2 diabetes and bowel cancer.
+  filling. People who eat plenty of it tend to have lower rates of heart disease, type 2 diabetes and colorectal cancer.
 
   ## Where to find it
 

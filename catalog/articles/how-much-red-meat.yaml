@@ -14,7 +14,7 @@ body: |
 
   ## Why there is a limit
 
-  In large, long-running studies, people who eat a lot of red meat develop bowel cancer more often than people who eat
+  In large, long-running studies, people who eat a lot of red meat develop colorectal cancer more often than people who eat
   little. Red meat here means beef, pork, lamb and goat. The added risk for any one person is modest, and it grows
   with the amount eaten. Fatty cuts are also high in saturated fat, which raises LDL cholesterol.
 
@@ -53,8 +53,8 @@ body: |
   ## When your needs differ
 
   This is general guidance for healthy adults. If you are pregnant, or have anemia, gout, kidney disease, heart
-  disease or a family history of bowel cancer, ask your doctor or a registered dietitian what suits you. Whatever you
-  eat, take up bowel screening when it is offered.
+  disease or a family history of colorectal cancer, ask your doctor or a registered dietitian what suits you. Whatever you
+  eat, get screened for colorectal cancer when your doctor advises it.
 
   ## Source
 

@@ -20,12 +20,16 @@ class FreeTextRow(Protocol):
 
 
 class CommunityIngredient(CamelModel):
-    """`name` is the author's text. With `hasUnknownWords`, it may name a food that `matchedIngredientIds` lacks."""
+    """`name` is the author's text. With `hasUnknownWords`, it may name a food that `matchedIngredientIds` lacks.
+
+    `pieceUnit` is what a count refers to when `name` says so: "clove" for "garlic cloves".
+    """
 
     ingredient_id: str | None
     name: str
     quantity: float | None
     unit: str | None
+    piece_unit: str | None
     note: str | None
     matched_ingredient_ids: list[str]
     has_unknown_words: bool
@@ -66,6 +70,7 @@ def _build_row(row: FreeTextRow, resolution: Resolution) -> CommunityIngredient:
         name=row.name,
         quantity=row.quantity,
         unit=row.unit,
+        piece_unit=resolution.piece_unit,
         note=None,
         matched_ingredient_ids=[ingredient.id for ingredient in resolution.matched_ingredients],
         has_unknown_words=resolution.has_unknown_words,

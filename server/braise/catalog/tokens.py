@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from functools import lru_cache
 from itertools import pairwise
 
 Tokens = tuple[str, ...]
@@ -31,6 +32,7 @@ def split_words(name: str) -> Tokens:
     return tuple(word for previous_word, word in word_pairs if word != "of" or previous_word == "cream")
 
 
+@lru_cache(maxsize=4096)
 def _stem_word(word: str) -> str:
     # A general stemmer also strips "-ed", which makes "minced garlic" match "mince".
     for suffix_pattern, replacement in SUFFIX_REPLACEMENTS:

@@ -10,7 +10,7 @@ from braise.schemas.base import CamelModel
 from braise.schemas.text import SINGLE_LINE_TEXT
 
 CODE_LENGTH = 6
-INVALID_EMAIL_MESSAGE = "Enter one email address, like name@example.com."
+INVALID_EMAIL_MESSAGE = "Enter a valid email address, like name@example.com."
 
 
 def normalize_email(text: str) -> str:

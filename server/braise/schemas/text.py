@@ -1,6 +1,7 @@
 """Validators for typed or pasted text. List one after the length limits, so that they apply to its result."""
 
 import re
+import unicodedata
 
 from pydantic import BeforeValidator
 
@@ -15,7 +16,13 @@ def _normalize_text(value: object) -> str:
         raise ValueError("Enter text.")
     if UNSUPPORTED_CHARACTERS.search(value):
         raise ValueError("This contains a hidden character that we can't save. Try typing it again.")
-    return INVISIBLE_CHARACTERS.sub("", value).strip()
+    text = INVISIBLE_CHARACTERS.sub("", value).strip()
+    return text if _has_visible_character(text) else ""
+
+
+def _has_visible_character(text: str) -> bool:
+    """Joiners stay in text, since emoji and some scripts need them, but alone they display as blank."""
+    return any(unicodedata.category(character)[0] in "LNPS" for character in text)
 
 
 def _normalize_line(value: object) -> str:

@@ -20,6 +20,7 @@ def test_display_name_is_stored_normalized(author_client):
         ("S", "Use at least 2 characters."),
         ("S" * 41, "Use at most 40 characters."),
         ("\u200b \u200e", "This is required."),
+        ("\u200d\u200c", "This is required."),
     ],
 )
 def test_invalid_display_name_is_refused(author_client, display_name, expected_message):

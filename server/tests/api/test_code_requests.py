@@ -61,7 +61,9 @@ def test_email_is_normalized(client, mailer, email, expected_recipient):
     ],
 )
 def test_email_must_be_exactly_one_address(client, email):
-    assert get_field_errors(request_code(client, email)) == {"email": "Enter one email address, like name@example.com."}
+    assert get_field_errors(request_code(client, email)) == {
+        "email": "Enter a valid email address, like name@example.com."
+    }
 
 
 def test_parallel_requests_send_five_codes_to_one_address(client):

@@ -15,6 +15,12 @@ def build_row(name, quantity=100, unit="g"):
     return SimpleNamespace(name=name, quantity=quantity, unit=unit)
 
 
+def test_row_reports_the_piece_that_its_name_counts():
+    analysis = analyze_recipe(INDEX, [build_row("onion slices", quantity=3, unit="whole")], servings=1)
+
+    assert analysis.ingredients[0].piece_unit == "slice"
+
+
 def test_row_keeps_the_typed_name_beside_its_ingredient():
     analysis = analyze_recipe(INDEX, [build_row("Chopped ONIONS")], servings=1)
 
@@ -23,6 +29,7 @@ def test_row_keeps_the_typed_name_beside_its_ingredient():
         "name": "Chopped ONIONS",
         "quantity": 100,
         "unit": "g",
+        "pieceUnit": None,
         "note": None,
         "matchedIngredientIds": ["onion"],
         "hasUnknownWords": False,
