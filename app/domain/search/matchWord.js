@@ -1,3 +1,4 @@
+import SearchableMap from 'minisearch/SearchableMap'
 import { listInflections } from './words'
 
 /** How closely a typed word matches an indexed word. Higher is closer. */
@@ -27,8 +28,15 @@ function getTypoCost(word, indexedWord, editDistance) {
   return word.length >= minLength ? editDistance : Infinity
 }
 
+/** Two edits are accepted only with the same initial, so the costly search for them covers just those words. */
+function findNearbyWords(wordTree, word) {
+  const hasSimilarLength = ([indexedWord]) => Math.abs(indexedWord.length - word.length) <= MAX_EDIT_DISTANCE
+  const sameInitialTree = SearchableMap.from([...wordTree.atPrefix(word[0])].filter(hasSimilarLength))
+  return new Map([...sameInitialTree.fuzzyGet(word, MAX_EDIT_DISTANCE), ...wordTree.fuzzyGet(word, 1)])
+}
+
 function findTypoCorrections(wordTree, word) {
-  const candidates = [...wordTree.fuzzyGet(word, MAX_EDIT_DISTANCE)]
+  const candidates = [...findNearbyWords(wordTree, word)]
     .map(([indexedWord, [, editDistance]]) => ({ indexedWord, cost: getTypoCost(word, indexedWord, editDistance) }))
     .filter(({ cost }) => cost < Infinity)
   const lowestCost = Math.min(...candidates.map(({ cost }) => cost))
@@ -36,7 +44,7 @@ function findTypoCorrections(wordTree, word) {
 }
 
 /**
- * @param {import('minisearch/SearchableMap').default} wordTree Every indexed word.
+ * @param {SearchableMap} wordTree Every indexed word.
  * @param {string} word A typed word, normalized by splitWords.
  * @returns {Map<string, number>} The MatchQuality of each matching indexed word. Typos are considered only when nothing
  *   else matches.
