@@ -1,4 +1,4 @@
-import { getLineageIds } from './catalog'
+import { getLineageIds, getTagsInGroup } from './catalog'
 
 const MS_PER_DAY = 86_400_000
 // A prime above any catalog size, so the rotation reaches every recipe and consecutive days are not neighbors by name.
@@ -21,8 +21,7 @@ export function pickRecipeOfTheDay(recipes, date) {
  * @returns {{ tag: object, recipeCount: number }[]} The tags of group that at least one of recipes carries.
  */
 export function listCategories(group, tags, recipes) {
-  return tags
-    .filter(tag => tag.group === group)
+  return getTagsInGroup(tags, group)
     .map(tag => ({ tag, recipeCount: recipes.filter(recipe => recipe[`${group}Tags`].includes(tag.id)).length }))
     .filter(category => category.recipeCount > 0)
 }

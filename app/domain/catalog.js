@@ -50,6 +50,10 @@ export function getLineageIds(ingredientId, ingredientsById) {
   return parentId ? [ingredientId, ...getLineageIds(parentId, ingredientsById)] : [ingredientId]
 }
 
+export function getTagsInGroup(tags, group) {
+  return tags.filter(tag => tag.group === group)
+}
+
 /** @returns {Set<string>} The photoUri of every image that catalog shows. */
 export function getPhotoUris({ recipes, appliances, articles, tags }) {
   return new Set([...recipes, ...appliances, ...articles, ...tags].flatMap(item => item.photoUri ?? []))

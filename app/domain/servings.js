@@ -1,1 +1,5 @@
-export const SERVINGS_RANGE = { min: 1, max: 20 }
+import jsonSchemas from '../generated/apiSchemas.json'
+
+const { minimum, maximum } = jsonSchemas.SubmissionInput.properties.servings
+
+export const SERVINGS_RANGE = { min: minimum, max: maximum }

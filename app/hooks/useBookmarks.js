@@ -5,12 +5,14 @@ import { bookmarksCollection } from '../store/collections/bookmarks'
 import { useCollection } from './useCollection'
 import { useRecipeLookup } from './useRecipeLookup'
 import { useSaveRecipeCopy } from './useSaveRecipeCopy'
+import { useUndoToast } from './useUndoToast'
 
 export function useBookmarks() {
   const [bookmarks, updateBookmarks] = useCollection(bookmarksCollection)
   const findRecipe = useRecipeLookup()
   const saveRecipeCopy = useSaveRecipeCopy()
   const showToast = useToast()
+  const showUndoToast = useUndoToast()
 
   const bookmarkedRecipes = useMemo(
     () => bookmarks.flatMap(bookmark => findRecipe(bookmark.recipeId) ?? []),
@@ -29,7 +31,7 @@ export function useBookmarks() {
   async function removeBookmarkWithUndo(recipe) {
     const bookmark = findBookmark(recipe)
     if (await updateBookmarks(stored => removeBookmark(stored, recipe.id))) {
-      showToast('Bookmark removed', { label: 'Undo', onPress: () => storeBookmark(bookmark) })
+      showUndoToast('Bookmark removed', () => storeBookmark(bookmark))
     }
   }
 

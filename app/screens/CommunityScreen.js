@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native'
 import { CommunityCard, CommunitySkeleton } from '../components/community/CommunityCard'
 import { ContributeButton } from '../components/community/ContributeButton'
 import { ServerList } from '../components/community/ServerList'
@@ -7,7 +6,6 @@ import { Screen } from '../components/core/Screen'
 import { HiddenRecipesNotice } from '../components/exclusions/HiddenRecipesNotice'
 import { useCommunityRecipes } from '../hooks/community/useCommunityRecipes'
 import * as artwork from '../style/artwork'
-import * as spacing from '../style/spacing'
 
 const NO_RECIPES = {
   photos: [artwork.satay, artwork.empanadas, artwork.curry],
@@ -27,7 +25,7 @@ export function CommunityScreen({ navigation }) {
   return (
     <Screen>
       <Header title='Community' actions={<ContributeButton />} />
-      <HiddenRecipesNotice hiddenCount={hiddenCount} style={styles.notice} />
+      <HiddenRecipesNotice hiddenCount={hiddenCount} isBanner />
       <ServerList
         query={query}
         items={recipes}
@@ -39,7 +37,3 @@ export function CommunityScreen({ navigation }) {
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.gutter, borderRadius: 0 },
-})

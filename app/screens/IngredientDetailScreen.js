@@ -7,9 +7,9 @@ import { NutritionCard } from '../components/recipe/NutritionCard'
 import { RelatedRecipes } from '../components/recipe/RelatedRecipes'
 import { TipNote } from '../components/recipe/TipNote'
 import { findRecipesWithIngredient } from '../domain/browsing'
-import { getGenericName } from '../domain/getGenericName'
+import { getIngredientTitle } from '../domain/ingredientNames'
 import { getTagNames } from '../domain/recipeLabels'
-import { capitalize, formatList } from '../domain/text'
+import { formatList } from '../domain/text'
 import { useCatalog } from '../hooks/useCatalog'
 import * as colors from '../style/colors'
 
@@ -22,7 +22,7 @@ export function IngredientDetailScreen({ route }) {
 
   return (
     <Screen>
-      <Header title={capitalize(getGenericName(ingredient))} />
+      <Header title={getIngredientTitle(ingredient)} />
       <RelatedRecipes recipes={recipes}>
         {allergenList !== '' && <Notice tone='warning'>Usually contains {allergenList}. Check the label.</Notice>}
         <Section title='Nutrition'>

@@ -2,11 +2,11 @@ import { GoBack } from '../components/account/GoBack'
 import { Notice } from '../components/core/Notice'
 import { Screen } from '../components/core/Screen'
 import { SubmissionPreview } from '../components/submissions/SubmissionPreview'
-import { useSession } from '../hooks/account/useSession'
+import { useUserId } from '../hooks/account/useSession'
 
 export function PendingRecipeScreen({ route }) {
   const { submission } = route.params
-  const isAuthor = useSession().profile?.userId === submission.recipe.authorId
+  const isAuthor = useUserId() === submission.recipe.authorId
   const notice = <Notice icon='clock-outline'>Waiting for review. Only you and the moderators can see this.</Notice>
 
   if (!isAuthor) {

@@ -83,7 +83,7 @@ describe('replacing a meal', () => {
     await pressButton(/^Caramel Flan/)
   })
 
-  test('keeps its servings', () => {
+  test('keeps its servings', async () => {
     expect(await findButton('Monday dinner, Caramel Flan, 2 servings')).toBeOnTheScreen()
   })
 
@@ -106,7 +106,9 @@ test('removes a meal from its sheet', async () => {
 test('removes a meal through its accessibility action', async () => {
   await renderPlanner()
 
-  await fireEventAsync(await findButton(MONDAY_DINNER), 'accessibilityAction', { nativeEvent: { actionName: 'remove' } })
+  await fireEventAsync(await findButton(MONDAY_DINNER), 'accessibilityAction', {
+    nativeEvent: { actionName: 'remove' },
+  })
 
   expect(await findButton('Add Monday dinner')).toBeOnTheScreen()
 })

@@ -1,4 +1,4 @@
-import { getGenericName } from '../../app/domain/getGenericName'
+import { getGenericName } from '../../app/domain/ingredientNames'
 import { shiftDate } from '../../app/domain/plan/dates'
 import { MEAL_SLOTS } from '../../app/domain/plan/entries'
 import { formatLine } from '../../app/domain/shopping/format'

@@ -2,10 +2,8 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
-import { useServices } from '../../context/ServicesContext'
-import { useToast } from '../../context/ToastContext'
-import { useSession } from '../../hooks/account/useSession'
-import { useOutboxItems } from '../../hooks/contribute/useOutbox'
+import { useIsModerator, useSession } from '../../hooks/account/useSession'
+import { useSignOut } from '../../hooks/account/useSignOut'
 import * as spacing from '../../style/spacing'
 import { Byline } from '../community/Byline'
 import { Row } from '../core/Row'
@@ -37,22 +35,16 @@ function DisplayNameRow({ displayName }) {
 }
 
 function SignedInRows({ profile }) {
-  const { session } = useServices()
-  const showToast = useToast()
-  const hasUnsentItems = useOutboxItems().length > 0
-
-  async function handleSignOut() {
-    await session.signOut()
-    showToast(hasUnsentItems ? 'Signed out. Your unsent recipes will be here when you sign in again.' : 'Signed out')
-  }
+  const isModerator = useIsModerator()
+  const signOut = useSignOut()
 
   return (
     <RowGroup>
       <Byline name={profile.displayName ?? 'No display name yet'} detail={profile.email} style={styles.profile}>
-        {profile.role === 'moderator' && <Tag label='Moderator' tone='accent' />}
+        {isModerator && <Tag label='Moderator' tone='accent' />}
       </Byline>
       <DisplayNameRow displayName={profile.displayName ?? ''} />
-      <Row icon='logout' label='Sign out' onPress={handleSignOut} />
+      <Row icon='logout' label='Sign out' onPress={signOut} />
     </RowGroup>
   )
 }

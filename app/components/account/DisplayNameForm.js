@@ -1,10 +1,10 @@
-import { useServices } from '../../context/ServicesContext'
 import { validateDisplayName } from '../../domain/community/validateText'
+import { useSetDisplayName } from '../../hooks/account/useSession'
 import { TextForm } from '../community/TextForm'
 
 /** Takes the props of TextForm. */
 export function DisplayNameForm({ onSaved, ...formProps }) {
-  const { session } = useServices()
+  const setDisplayName = useSetDisplayName()
 
   return (
     <TextForm
@@ -13,7 +13,7 @@ export function DisplayNameForm({ onSaved, ...formProps }) {
       autoComplete='nickname'
       autoCorrect={false}
       validateText={validateDisplayName}
-      onSubmit={displayName => session.setDisplayName(displayName).then(onSaved)}
+      onSubmit={displayName => setDisplayName(displayName).then(onSaved)}
       {...formProps}
     />
   )

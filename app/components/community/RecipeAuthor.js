@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
-import { useSession } from '../../hooks/account/useSession'
+import { useUserId } from '../../hooks/account/useSession'
 import { useBlockedAuthors } from '../../hooks/community/useBlockedAuthors'
 import * as colors from '../../style/colors'
 import { IconButton } from '../core/IconButton'
@@ -51,7 +51,7 @@ function ReportOrBlockSheet({ recipe, onClose }) {
 
 /** The author of a published recipe, with report and block for everyone but that author. */
 export function RecipeAuthor({ recipe }) {
-  const isOwnRecipe = useSession().profile?.userId === recipe.authorId
+  const isOwnRecipe = useUserId() === recipe.authorId
   const { isAuthorBlocked } = useBlockedAuthors()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
 

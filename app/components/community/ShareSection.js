@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useSession } from '../../hooks/account/useSession'
+import { useIsModerator } from '../../hooks/account/useSession'
 import { useOutboxItems } from '../../hooks/contribute/useOutbox'
 import { Row } from '../core/Row'
 import { RowGroup } from '../core/RowGroup'
@@ -7,7 +7,7 @@ import { LabeledSection } from '../core/Section'
 
 export function ShareSection() {
   const navigation = useNavigation()
-  const isModerator = useSession().profile?.role === 'moderator'
+  const isModerator = useIsModerator()
   const queuedCount = useOutboxItems().filter(item => item.status === 'queued').length
 
   return (

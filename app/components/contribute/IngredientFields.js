@@ -1,8 +1,7 @@
 import { memo, useRef, useState } from 'react'
 import { useController, useFormContext, useFormState } from 'react-hook-form'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { getGenericName } from '../../domain/getGenericName'
-import { capitalize } from '../../domain/text'
+import { getIngredientTitle } from '../../domain/ingredientNames'
 import { useValuesChange } from '../../hooks/contribute/useValuesChange'
 import { useIngredientSuggestions } from '../../hooks/search/useIngredientSuggestions'
 import * as colors from '../../style/colors'
@@ -20,7 +19,7 @@ const MIN_WIDTHS = { name: 124, quantity: 62, unit: 84 }
 /** Stays open when the keyboard closes, so a screen reader can reach it, until another field is edited. */
 function NameSuggestions({ field, onSelect, onDismiss }) {
   const suggestions = useIngredientSuggestions(field.value).slice(0, MAX_SUGGESTION_COUNT)
-  const handleSelect = ingredient => onSelect(capitalize(getGenericName(ingredient)))
+  const handleSelect = ingredient => onSelect(getIngredientTitle(ingredient))
 
   useValuesChange(useFormContext(), (_, fieldPath) => {
     if (fieldPath !== field.name) {

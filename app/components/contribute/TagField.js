@@ -1,4 +1,6 @@
 import { useController } from 'react-hook-form'
+import { getTagsInGroup } from '../../domain/catalog'
+import { toggleItem } from '../../domain/toggleItem'
 import { useCatalog } from '../../hooks/useCatalog'
 import { ChipGroup, ToggleChip } from '../core/Chip'
 import { FieldError } from '../core/FieldError'
@@ -8,11 +10,11 @@ import { FieldAnchor } from './FieldAnchor'
 /** @param {{ group: 'course' | 'taste' | 'method', label: string }} props */
 export function TagField({ group, label }) {
   const { field, fieldState } = useController({ name: `${group}Tags` })
-  const tags = useCatalog().tags.filter(tag => tag.group === group)
+  const tags = getTagsInGroup(useCatalog().tags, group)
   const selectedIds = field.value
 
   function toggleTag(tagId) {
-    field.onChange(selectedIds.includes(tagId) ? selectedIds.filter(id => id !== tagId) : [...selectedIds, tagId])
+    field.onChange(toggleItem(selectedIds, tagId))
   }
 
   return (

@@ -1,30 +1,27 @@
 import { StyleSheet } from 'react-native'
 import { formatCount } from '../../domain/text'
-import * as colors from '../../style/colors'
+import { toggleItem } from '../../domain/toggleItem'
 import { CheckboxRow } from '../core/CheckboxRow'
 import { RowGroup } from '../core/RowGroup'
 import { LabeledSection } from '../core/Section'
 import { Sheet } from '../core/Sheet'
-import { Span, Text } from '../core/Text'
+import { AmountText } from '../recipe/AmountText'
 
 function ChecklistRow({ amount, name, note, isChecked, onToggle }) {
   return (
     <CheckboxRow isChecked={isChecked} onToggle={onToggle}>
-      <Text style={isChecked && styles.checkedText}>
-        {Boolean(amount) && <Span isBold>{amount} </Span>}
-        {name}
-        {Boolean(note) && <Span color={colors.textSecondary}>, {note}</Span>}
-      </Text>
+      <AmountText
+        amount={amount}
+        name={name}
+        note={note}
+        isDimmed={isChecked}
+        style={isChecked && styles.checkedText}
+      />
     </CheckboxRow>
   )
 }
 
 export function CookingChecklistSheet({ ingredients, servings, checkedRowIndexes, onChange, onClose }) {
-  function toggleRow(rowIndex) {
-    const otherIndexes = checkedRowIndexes.filter(checkedIndex => checkedIndex !== rowIndex)
-    onChange(checkedRowIndexes.includes(rowIndex) ? otherIndexes : [...otherIndexes, rowIndex])
-  }
-
   return (
     <Sheet title='Ingredients' onClose={onClose}>
       <LabeledSection
@@ -36,7 +33,7 @@ export function CookingChecklistSheet({ ingredients, servings, checkedRowIndexes
               key={rowIndex}
               {...ingredient}
               isChecked={checkedRowIndexes.includes(rowIndex)}
-              onToggle={() => toggleRow(rowIndex)}
+              onToggle={() => onChange(toggleItem(checkedRowIndexes, rowIndex))}
             />
           ))}
         </RowGroup>
@@ -46,5 +43,5 @@ export function CookingChecklistSheet({ ingredients, servings, checkedRowIndexes
 }
 
 const styles = StyleSheet.create({
-  checkedText: { color: colors.textSecondary, textDecorationLine: 'line-through' },
+  checkedText: { textDecorationLine: 'line-through' },
 })

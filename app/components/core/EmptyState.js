@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 import * as colors from '../../style/colors'
-import * as radii from '../../style/radii'
 import * as spacing from '../../style/spacing'
 import { Button } from './Button'
-import { Icon } from './Icon'
+import { IconDisc } from './IconDisc'
 import { PhotoStack } from './PhotoStack'
 import { Text } from './Text'
 
@@ -17,13 +16,7 @@ import { Text } from './Text'
 export function EmptyState({ photos, icon, title, message, action, children }) {
   return (
     <View style={styles.container}>
-      {photos ? (
-        <PhotoStack sources={photos} />
-      ) : (
-        <View style={styles.iconDisc}>
-          <Icon name={icon} size={40} color={colors.accentStrong} />
-        </View>
-      )}
+      {photos ? <PhotoStack sources={photos} /> : <IconDisc name={icon} size={40} diameter={88} />}
       <View style={styles.text}>
         <Text variant='title' role='heading' isCentered>
           {title}
@@ -46,6 +39,5 @@ const styles = StyleSheet.create({
     gap: spacing.gutter,
     paddingVertical: spacing.gutter,
   },
-  iconDisc: { padding: spacing.lg, borderRadius: radii.round, backgroundColor: colors.accentTint },
   text: { gap: spacing.xs, maxWidth: 300 },
 })

@@ -4,11 +4,10 @@ import { describeCoverage, getExclusionLabel, getExclusionName } from '../../dom
 import { formatCount, formatList } from '../../domain/text'
 import { useCatalog } from '../../hooks/useCatalog'
 import * as colors from '../../style/colors'
-import * as radii from '../../style/radii'
 import * as spacing from '../../style/spacing'
 import { Card } from '../core/Card'
-import { Icon } from '../core/Icon'
 import { IconButton } from '../core/IconButton'
+import { IconDisc } from '../core/IconDisc'
 import { Span, Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
 
@@ -40,9 +39,7 @@ export function ExclusionCard({ exclusion, onRemove }) {
   return (
     <Card style={styles.card}>
       <Content style={styles.content} {...buttonProps}>
-        <View style={styles.iconDisc}>
-          <Icon name='eye-off-outline' size={22} color={colors.accentStrong} />
-        </View>
+        <IconDisc name='eye-off-outline' size={22} diameter={40} backgroundColor={colors.surfaceElevated} />
         <View style={styles.text}>
           <Text color={colors.textSecondary}>
             <Span isBold color={colors.textPrimary}>
@@ -66,14 +63,6 @@ export function ExclusionCard({ exclusion, onRemove }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
   content: { flex: 1, flexDirection: 'row', gap: spacing.md, padding: spacing.md, paddingRight: 0 },
-  iconDisc: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
-    backgroundColor: colors.surfaceElevated,
-  },
   text: { flex: 1, justifyContent: 'center' },
   removeButton: { marginTop: spacing.sm },
 })

@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
 import { useState } from 'react'
 import { Keyboard } from 'react-native'
+import { getTagsInGroup } from '../../domain/catalog'
 import { getExclusionLabel } from '../../domain/exclusions/describeExclusions'
 import { useExclusions } from '../../hooks/exclusions/useExclusions'
 import { useCatalog } from '../../hooks/useCatalog'
@@ -39,7 +40,7 @@ function ExclusionChips({ options }) {
 /** The saved list comes last, so that the chips stay in position while it grows. */
 function ExclusionSections() {
   const { exclusions, removeExclusionWithUndo } = useExclusions()
-  const allergenTags = useCatalog().tags.filter(tag => tag.group === 'allergen')
+  const allergenTags = getTagsInGroup(useCatalog().tags, 'allergen')
 
   return (
     <>

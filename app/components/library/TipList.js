@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native'
 import { useCatalog } from '../../hooks/useCatalog'
 import * as colors from '../../style/colors'
-import * as radii from '../../style/radii'
 import * as spacing from '../../style/spacing'
 import { TONES } from '../../style/tones'
 import { Card } from '../core/Card'
-import { Icon } from '../core/Icon'
+import { IconDisc } from '../core/IconDisc'
 import { ScrollContent } from '../core/ScrollContent'
 import { Text } from '../core/Text'
 import { HealthDisclaimer } from './HealthDisclaimer'
@@ -16,9 +15,7 @@ function TipCard({ tip, icon, tone }) {
   return (
     <Card style={[styles.card, { backgroundColor }]}>
       <View style={styles.titleRow}>
-        <View style={styles.iconDisc}>
-          <Icon name={icon} size={20} color={color} />
-        </View>
+        <IconDisc name={icon} size={20} diameter={36} color={color} backgroundColor={colors.surfaceElevated} />
         <Text variant='heading' role='heading' style={styles.title}>
           {tip.title}
         </Text>
@@ -45,6 +42,5 @@ const styles = StyleSheet.create({
   list: { gap: spacing.md },
   card: { gap: spacing.sm, padding: spacing.gutter },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  iconDisc: { padding: spacing.sm, borderRadius: radii.round, backgroundColor: colors.surfaceElevated },
   title: { flex: 1 },
 })

@@ -1,4 +1,4 @@
-import { useSession } from '../../hooks/account/useSession'
+import { useIsModerator } from '../../hooks/account/useSession'
 import { SignInGate } from '../account/SignInGate'
 import { EmptyState } from '../core/EmptyState'
 import { Header } from '../core/Header'
@@ -21,7 +21,7 @@ function ModeratorsOnly() {
 }
 
 export function ModeratorGate({ children }) {
-  const isModerator = useSession().profile?.role === 'moderator'
+  const isModerator = useIsModerator()
 
   return (
     <SignInGate title='Sign in to moderate' reason='Reviewing recipes takes a moderator’s account.'>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { getGenericName } from '../../domain/getGenericName'
+import { getGenericName } from '../../domain/ingredientNames'
 import { useCatalog } from '../../hooks/useCatalog'
 import { useShowRecipe } from '../../hooks/useShowRecipe'
 import * as colors from '../../style/colors'

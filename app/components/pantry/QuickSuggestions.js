@@ -1,6 +1,5 @@
-import { getGenericName } from '../../domain/getGenericName'
+import { getGenericName, getIngredientTitle } from '../../domain/ingredientNames'
 import { getQuickSuggestions } from '../../domain/pantry/items'
-import { capitalize } from '../../domain/text'
 import { useCatalog } from '../../hooks/useCatalog'
 import { Chip, ChipGroup } from '../core/Chip'
 
@@ -13,7 +12,7 @@ export function QuickSuggestions({ pantry, style }) {
         <Chip
           key={ingredient.id}
           icon='plus'
-          label={capitalize(getGenericName(ingredient))}
+          label={getIngredientTitle(ingredient)}
           aria-label={`Add ${getGenericName(ingredient)}`}
           onPress={() => pantry.addIngredients([ingredient])}
         />

@@ -1,6 +1,5 @@
-import { useState } from 'react'
 import { formatSlot } from '../../domain/plan/dates'
-import { usePlanEdits } from '../../hooks/plan/usePlanEdits'
+import { useEntryServings } from '../../hooks/plan/useEntryServings'
 import { useShowRecipe } from '../../hooks/useShowRecipe'
 import { Button } from '../core/Button'
 import { Notice } from '../core/Notice'
@@ -12,21 +11,12 @@ import { RecipeRow } from '../recipe/RecipeRow'
 import { ServingsStepper } from '../recipe/ServingsStepper'
 
 function RecipeControls({ entry, recipe, onOpen }) {
-  const { changeServings } = usePlanEdits()
-  // Ahead of the stored value while a write is pending, so that quick presses all count.
-  const [servings, setServings] = useState(entry.servings)
-
-  async function handleServingsChange(nextServings) {
-    setServings(nextServings)
-    if (!(await changeServings(entry, nextServings))) {
-      setServings(entry.servings)
-    }
-  }
+  const [servings, changeServings] = useEntryServings(entry)
 
   return (
     <>
       <RecipeRow recipe={recipe} onPress={onOpen} />
-      <ServingsStepper servings={servings} onChange={handleServingsChange} />
+      <ServingsStepper servings={servings} onChange={changeServings} />
     </>
   )
 }

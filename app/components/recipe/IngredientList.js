@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 import { formatIngredientRow } from '../../domain/quantity/formatIngredientRow'
-import { useCatalog } from '../../hooks/useCatalog'
-import { useSettings } from '../../hooks/useSettings'
+import { useFormatOptions } from '../../hooks/useFormatOptions'
 import * as colors from '../../style/colors'
 import * as sizes from '../../style/sizes'
 import * as spacing from '../../style/spacing'
@@ -32,12 +31,10 @@ function IngredientRow({ amount, name, note, onPress }) {
 
 export function IngredientList({ recipe, servings, onServingsChange }) {
   const navigation = useNavigation()
-  const catalog = useCatalog()
-  const { settings } = useSettings()
-  const formatOptions = { catalog, unitSystem: settings.units, scaleFactor: servings / recipe.servings }
+  const formatOptions = { ...useFormatOptions(), scaleFactor: servings / recipe.servings }
 
   function getPressHandler({ ingredientId }) {
-    const hasDetailPage = catalog.ingredientsById.has(ingredientId)
+    const hasDetailPage = formatOptions.catalog.ingredientsById.has(ingredientId)
     return hasDetailPage ? () => navigation.navigate('IngredientDetail', { ingredientId }) : undefined
   }
 

@@ -1,5 +1,4 @@
-import { getGenericName } from '../../domain/getGenericName'
-import { capitalize } from '../../domain/text'
+import { getGenericName, getIngredientTitle } from '../../domain/ingredientNames'
 import { RowGroup } from '../core/RowGroup'
 import { SuggestionRow } from './SuggestionRow'
 
@@ -19,7 +18,7 @@ export function IngredientSuggestionList({ suggestions, addedIds = [], onSelect 
         <SuggestionRow
           key={ingredient.id}
           aria-label={`Add ${getGenericName(ingredient)}`}
-          label={capitalize(getGenericName(ingredient))}
+          label={getIngredientTitle(ingredient)}
           description={ingredient.matchedAlias && `Matches “${ingredient.matchedAlias}”`}
           isAdded={addedIds.includes(ingredient.id)}
           onPress={() => onSelect(ingredient)}

@@ -4,10 +4,9 @@ import { formatCount } from '../../domain/text'
 import { useExclusions } from '../../hooks/exclusions/useExclusions'
 import { useRelaxations } from '../../hooks/search/useRelaxations'
 import * as colors from '../../style/colors'
-import * as radii from '../../style/radii'
 import * as spacing from '../../style/spacing'
 import { EmptyState } from '../core/EmptyState'
-import { Icon } from '../core/Icon'
+import { IconDisc } from '../core/IconDisc'
 import { Row } from '../core/Row'
 import { RowGroup } from '../core/RowGroup'
 import { Text } from '../core/Text'
@@ -31,9 +30,7 @@ function RelaxationList({ icon, title, relaxations, onSubmit }) {
   return (
     <View style={styles.relaxations}>
       <View style={styles.summary}>
-        <View style={styles.iconDisc}>
-          <Icon name={icon} size={28} color={colors.accentStrong} />
-        </View>
+        <IconDisc name={icon} size={28} diameter={52} />
         <View style={styles.text}>
           <Text variant='title' role='heading'>
             {title}
@@ -86,6 +83,5 @@ export function NoResults({ search }) {
 const styles = StyleSheet.create({
   relaxations: { gap: spacing.gutter, paddingTop: spacing.sm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  iconDisc: { padding: spacing.md, borderRadius: radii.round, backgroundColor: colors.accentTint },
   text: { flex: 1 },
 })

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native'
 import { formatIngredientRow } from '../../domain/quantity/formatIngredientRow'
 import { getRecipeLines } from '../../domain/shopping/lines'
 import { formatCount } from '../../domain/text'
-import { useFormatOptions } from '../../hooks/shopping/useFormatOptions'
+import { toggleItem } from '../../domain/toggleItem'
 import { useShoppingAdditions } from '../../hooks/shopping/useShoppingAdditions'
 import { useShoppingLines } from '../../hooks/shopping/useShoppingLines'
+import { useFormatOptions } from '../../hooks/useFormatOptions'
 import { Button } from '../core/Button'
 import { CheckboxRow } from '../core/CheckboxRow'
 import { Notice } from '../core/Notice'
@@ -13,8 +14,8 @@ import { RowGroup } from '../core/RowGroup'
 import { Sheet } from '../core/Sheet'
 import { TextButton } from '../core/TextButton'
 import { useCloseAndRun } from '../core/useCloseAndRun'
+import { AmountText } from '../recipe/AmountText'
 import { ServingsStepper } from '../recipe/ServingsStepper'
-import { AmountText } from './AmountText'
 
 function ChecklistRow({ row, scaleFactor, isChecked, onToggle }) {
   const { amount, name } = formatIngredientRow(row, { ...useFormatOptions(), scaleFactor })
@@ -34,7 +35,7 @@ export function IngredientChecklistSheet({ recipe, initialServings, onClose }) {
   const rows = recipe.ingredients.filter(row => !uncheckedRows.includes(row))
 
   function handleToggle(row) {
-    setUncheckedRows(current => (current.includes(row) ? current.filter(other => other !== row) : [...current, row]))
+    setUncheckedRows(current => toggleItem(current, row))
   }
 
   const handleAdd = () => closeAndRun(() => addRecipe(recipe, { rows, servings }))

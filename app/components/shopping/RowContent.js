@@ -5,7 +5,7 @@ import * as spacing from '../../style/spacing'
 import { CheckMark } from '../core/CheckMark'
 import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
-import { AmountText } from './AmountText'
+import { AmountText } from '../recipe/AmountText'
 
 /**
  * @param {object} props The remaining props go to the checkbox.

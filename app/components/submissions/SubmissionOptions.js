@@ -7,6 +7,7 @@ import { ConfirmDialog } from '../core/ConfirmDialog'
 import { Row } from '../core/Row'
 import { RowGroup } from '../core/RowGroup'
 import { Sheet } from '../core/Sheet'
+import { useCloseAndRun } from '../core/useCloseAndRun'
 
 function getDeletionLabels({ name, status, submission }) {
   if (status === 'draft' && submission) {
@@ -29,6 +30,7 @@ function getDeletionLabels({ name, status, submission }) {
 /** The menu of a SubmissionRow, and the confirmation that follows Delete. It is open while it is mounted. */
 export function SubmissionOptions({ row, onOpen, onClose }) {
   const showToast = useToast()
+  const closeAndRun = useCloseAndRun(onClose)
   const deletion = useSubmissionDeletion({ onDeleted: handleDeleted })
   const [isConfirming, setIsConfirming] = useState(false)
   const labels = getDeletionLabels(row)
@@ -38,10 +40,7 @@ export function SubmissionOptions({ row, onOpen, onClose }) {
     showToast(labels.result)
   }
 
-  function handleOpen() {
-    onClose()
-    onOpen()
-  }
+  const handleOpen = () => closeAndRun(onOpen)
 
   if (isConfirming) {
     return (

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native'
-import { useServices } from '../../context/ServicesContext'
 import { formatClock } from '../../domain/text'
-import { useOutboxActivity } from '../../hooks/contribute/useOutbox'
+import { useOutboxActivity, useRetryUploads } from '../../hooks/contribute/useOutbox'
 import { useSecondsUntil } from '../../hooks/useSecondsUntil'
 import * as spacing from '../../style/spacing'
 import { ProgressBar } from '../core/ProgressBar'
@@ -9,11 +8,11 @@ import { Text } from '../core/Text'
 import { CardFooter } from './CardFooter'
 
 function RetryStatus({ retryAtMs }) {
-  const { outbox } = useServices()
+  const retryUploads = useRetryUploads()
   const remainingSec = useSecondsUntil(retryAtMs)
 
   return (
-    <CardFooter label='Couldn’t send it yet' action={{ label: 'Retry now', onPress: () => outbox.sendNow() }}>
+    <CardFooter label='Couldn’t send it yet' action={{ label: 'Retry now', onPress: retryUploads }}>
       <Text>Trying again in {formatClock(remainingSec)}</Text>
     </CardFooter>
   )

@@ -1,5 +1,5 @@
-import { getGenericName } from '../getGenericName'
 import { getRecipesByIngredientId } from '../getRecipesByIngredientId'
+import { getGenericName } from '../ingredientNames'
 import { capitalize, formatList } from '../text'
 import { applyExclusions, createExclusionMatcher } from './applyExclusions'
 import { getCoveredIngredientIds } from './getCoveredIngredientIds'

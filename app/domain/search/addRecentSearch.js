@@ -1,13 +1,9 @@
 import { isQueryTooLong } from './query/tokenizeQuery'
-import { splitWords } from './words'
+import { normalizeText } from './words'
 
 /** @typedef {{ query: string, searchMode: 'recipe' | 'ingredient' }} RecentSearch */
 
 const MAX_RECENT_SEARCH_COUNT = 5
-
-function normalizeQuery(query) {
-  return splitWords(query).join(' ')
-}
 
 /**
  * @param {RecentSearch[]} recentSearches Newest first.
@@ -15,9 +11,9 @@ function normalizeQuery(query) {
  * @returns {RecentSearch[]}
  */
 export function addRecentSearch(recentSearches, { query, searchMode }) {
-  if (isQueryTooLong(query) || normalizeQuery(query) === '') {
+  if (isQueryTooLong(query) || normalizeText(query) === '') {
     return recentSearches
   }
-  const otherSearches = recentSearches.filter(search => normalizeQuery(search.query) !== normalizeQuery(query))
+  const otherSearches = recentSearches.filter(search => normalizeText(search.query) !== normalizeText(query))
   return [{ query: query.trim(), searchMode }, ...otherSearches].slice(0, MAX_RECENT_SEARCH_COUNT)
 }

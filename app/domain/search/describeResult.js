@@ -1,4 +1,4 @@
-import { getGenericName } from '../getGenericName'
+import { getGenericName } from '../ingredientNames'
 import { formatList } from '../text'
 import { getCorrectedWord, joinTokens } from './query/tokenizeQuery'
 

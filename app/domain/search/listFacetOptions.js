@@ -1,3 +1,4 @@
+import { getTagsInGroup } from '../catalog'
 import { formatMinutes } from '../text'
 import { listMaxTimeOptions } from './facets'
 import { hasFilter } from './filters'
@@ -6,7 +7,7 @@ function listValues(facet, catalog, filters) {
   if (facet === 'maxTime') {
     return listMaxTimeOptions(filters).map(minutes => ({ id: minutes, name: formatMinutes(minutes) }))
   }
-  return facet === 'appliance' ? catalog.appliances : catalog.tags.filter(tag => tag.group === facet)
+  return facet === 'appliance' ? catalog.appliances : getTagsInGroup(catalog.tags, facet)
 }
 
 /**

@@ -1,3 +1,4 @@
+import { getTagsInGroup } from '../catalog'
 import { groupByKeys } from '../groupByKeys'
 import { formatMinutes } from '../text'
 import { listFilters } from './filters'
@@ -21,7 +22,7 @@ const LABEL_FORMATTERS = {
  * @returns {string | undefined} The largest region of cuisineId whose cuisines are all selected.
  */
 function findRegionName(cuisineId, catalog, filters) {
-  const cuisines = catalog.tags.filter(tag => tag.group === 'cuisine')
+  const cuisines = getTagsInGroup(catalog.tags, 'cuisine')
   const selectedRegions = [...groupByKeys(cuisines, ({ name, aliases }) => [name, ...aliases])]
     .map(([name, tags]) => ({ name, ids: tags.map(tag => tag.id) }))
     .filter(({ ids }) => ids.length > 1 && ids.includes(cuisineId) && ids.every(id => filters.cuisine.includes(id)))

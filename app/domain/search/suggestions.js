@@ -1,4 +1,4 @@
-import { getGenericName } from '../getGenericName'
+import { getGenericName } from '../ingredientNames'
 import { isWholeName, matchNames } from './matchNames'
 import { joinTokens, tokenizeQuery } from './query/tokenizeQuery'
 

@@ -29,6 +29,11 @@ export function splitWords(text) {
   return plainText.match(WORD) ?? []
 }
 
+/** @returns {string} The result of splitWords, joined by single spaces. */
+export function normalizeText(text) {
+  return splitWords(text).join(' ')
+}
+
 /**
  * Inflecting the typed word, rather than stemming it, keeps prefixes intact: "peas" finds "pea" but not "peanuts".
  *

@@ -2,7 +2,7 @@ import { memoizeByCatalog } from '../memoizeByCatalog'
 import { WHOLE_UNIT_ID } from '../quantity/formatAmount'
 import { formatIngredientRow } from '../quantity/formatIngredientRow'
 import { removeAmount } from '../removeAmount'
-import { splitWords } from '../search/words'
+import { normalizeText } from '../search/words'
 
 /**
  * @typedef {object} RecipeQuantity What one recipe contributes to a line.
@@ -79,13 +79,9 @@ export function createRecipeLines(
   })
 }
 
-function normalizeName(name) {
-  return splitWords(name).join(' ')
-}
-
 const getAisleIdsByName = memoizeByCatalog(({ ingredients }) => {
   const entries = ingredients.flatMap(({ name, pluralName, aliases, aisle }) =>
-    [name, pluralName, ...aliases].map(knownName => [normalizeName(knownName), aisle]),
+    [name, pluralName, ...aliases].map(knownName => [normalizeText(knownName), aisle]),
   )
   return new Map(entries)
 })
@@ -96,7 +92,7 @@ const getAisleIdsByName = memoizeByCatalog(({ ingredients }) => {
  */
 export function createTextLine(text, { id, catalog }) {
   const label = text.trim().replace(/\s+/g, ' ')
-  const aisle = getAisleIdsByName(catalog).get(normalizeName(removeAmount(label))) ?? DEFAULT_AISLE_ID
+  const aisle = getAisleIdsByName(catalog).get(normalizeText(removeAmount(label))) ?? DEFAULT_AISLE_ID
   return { id, ingredientId: null, label, aisle, unit: null, checked: false, recipeQuantities: [] }
 }
 

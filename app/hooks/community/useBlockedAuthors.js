@@ -1,6 +1,7 @@
 import { useToast } from '../../context/ToastContext'
 import { blockedAuthorsCollection } from '../../store/collections/blockedAuthors'
 import { useCollection } from '../useCollection'
+import { useUndoToast } from '../useUndoToast'
 
 function removeAuthor(authors, authorId) {
   return authors.filter(author => author.authorId !== authorId)
@@ -9,6 +10,7 @@ function removeAuthor(authors, authorId) {
 export function useBlockedAuthors() {
   const [blockedAuthors, updateBlockedAuthors] = useCollection(blockedAuthorsCollection)
   const showToast = useToast()
+  const showUndoToast = useUndoToast()
   const isAuthorBlocked = ({ authorId }) => blockedAuthors.some(author => author.authorId === authorId)
 
   async function unblockAuthor({ authorId, authorName }) {
@@ -20,7 +22,7 @@ export function useBlockedAuthors() {
   async function blockAuthor({ authorId, authorName }) {
     const author = { authorId, authorName }
     if (await updateBlockedAuthors(authors => [...removeAuthor(authors, authorId), author])) {
-      showToast(`${authorName} is blocked on this phone`, { label: 'Undo', onPress: () => unblockAuthor(author) })
+      showUndoToast(`${authorName} is blocked on this phone`, () => unblockAuthor(author))
     }
   }
 

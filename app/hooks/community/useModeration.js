@@ -4,13 +4,13 @@ import { useServices } from '../../context/ServicesContext'
 import { useToast } from '../../context/ToastContext'
 import { getErrorMessage } from '../../domain/community/errorMessages'
 import { createPendingQuery, createReportsQuery } from '../../store/community/serverQueries'
-import { useSession } from '../account/useSession'
+import { useUserId } from '../account/useSession'
 
 const OUTDATED_ERROR_CODES = ['stale_revision', 'not_found']
 
 export function useModerationQueues() {
   const { apiClient } = useServices()
-  const userId = useSession().profile?.userId
+  const userId = useUserId()
 
   return {
     pending: useInfiniteQuery(createPendingQuery(apiClient, userId)),

@@ -4,7 +4,7 @@ import { useAnnouncer } from '../../context/AnnouncerContext'
 import { buildCookingGuide, describeIngredients } from '../../domain/cooking/guide'
 import { canAutoAdvance, getStepDelay } from '../../domain/cooking/playback'
 import { isTimerCommand } from '../../domain/cooking/timerCommands'
-import { useCatalog } from '../useCatalog'
+import { useFormatOptions } from '../useFormatOptions'
 import { useIsAppActive } from '../useIsAppActive'
 import { useSettings } from '../useSettings'
 import { useCookingProgress } from './useCookingProgress'
@@ -21,14 +21,14 @@ import { useWakeLock } from './useWakeLock'
  * @param {{ servings: number, isAutoAdvanceSuspended: boolean }} options
  */
 export function useCookingSession(recipe, { servings, isAutoAdvanceSuspended }) {
-  const catalog = useCatalog()
+  const { catalog, unitSystem } = useFormatOptions()
   const { settings } = useSettings()
   const { announce, isAnnouncing } = useAnnouncer()
   const isFocused = useIsFocused()
   const isVisible = useIsAppActive() && isFocused
   const { steps, ingredients } = useMemo(
-    () => buildCookingGuide(recipe, { catalog, unitSystem: settings.units, servings }),
-    [recipe, catalog, settings.units, servings],
+    () => buildCookingGuide(recipe, { catalog, unitSystem, servings }),
+    [recipe, catalog, unitSystem, servings],
   )
 
   const { initialProgress, storeProgress, clearProgress } = useCookingProgress(recipe)

@@ -1,15 +1,15 @@
 import { parseISO } from 'date-fns/parseISO'
-import { useToast } from '../../context/ToastContext'
 import { canContinue, getRecentProgress, removeProgress, upsertProgress } from '../../domain/cooking/progress'
 import { cookingProgressCollection } from '../../store/collections/cookingProgress'
 import { useCollection } from '../useCollection'
 import { useRecipeLookup } from '../useRecipeLookup'
 import { useToday } from '../useToday'
+import { useUndoToast } from '../useUndoToast'
 
 export function useUnfinishedRecipes() {
   const [entries, updateEntries] = useCollection(cookingProgressCollection)
   const findRecipe = useRecipeLookup()
-  const showToast = useToast()
+  const showUndoToast = useUndoToast()
   const todayMs = parseISO(useToday()).getTime()
 
   const unfinishedRecipes = getRecentProgress(entries, todayMs)
@@ -19,7 +19,7 @@ export function useUnfinishedRecipes() {
   async function discardProgress(progress) {
     const restoreProgress = () => updateEntries(stored => upsertProgress(stored, progress, Date.now()))
     if (await updateEntries(stored => removeProgress(stored, progress.recipeId))) {
-      showToast('Progress cleared', { label: 'Undo', onPress: restoreProgress })
+      showUndoToast('Progress cleared', restoreProgress)
     }
   }
 

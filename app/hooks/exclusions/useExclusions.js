@@ -1,9 +1,9 @@
-import { useToast } from '../../context/ToastContext'
 import { isSameExclusion } from '../../domain/exclusions/applyExclusions'
 import { getExclusionName } from '../../domain/exclusions/describeExclusions'
 import { exclusionsCollection } from '../../store/collections/exclusions'
 import { useCatalog } from '../useCatalog'
 import { useCollection } from '../useCollection'
+import { useUndoToast } from '../useUndoToast'
 
 function removeExclusion(exclusions, omittedExclusion) {
   return exclusions.filter(exclusion => !isSameExclusion(exclusion, omittedExclusion))
@@ -13,7 +13,7 @@ function removeExclusion(exclusions, omittedExclusion) {
 export function useExclusions() {
   const [exclusions, updateExclusions] = useCollection(exclusionsCollection)
   const catalog = useCatalog()
-  const showToast = useToast()
+  const showUndoToast = useUndoToast()
 
   function isExcluded(exclusion) {
     return exclusions.some(savedExclusion => isSameExclusion(savedExclusion, exclusion))
@@ -25,8 +25,7 @@ export function useExclusions() {
 
   async function removeExclusionWithUndo(exclusion) {
     if (await updateExclusions(stored => removeExclusion(stored, exclusion))) {
-      const undoAction = { label: 'Undo', onPress: () => addExclusion(exclusion) }
-      showToast(`No longer excluding ${getExclusionName(exclusion, catalog)}`, undoAction)
+      showUndoToast(`No longer excluding ${getExclusionName(exclusion, catalog)}`, () => addExclusion(exclusion))
     }
   }
 

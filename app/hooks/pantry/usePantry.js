@@ -1,14 +1,14 @@
 import { useServices } from '../../context/ServicesContext'
-import { useToast } from '../../context/ToastContext'
-import { getGenericName } from '../../domain/getGenericName'
+import { getGenericName } from '../../domain/ingredientNames'
 import { addPantryItems, removePantryItems } from '../../domain/pantry/items'
 import { pantryCollection } from '../../store/collections/pantry'
 import { useCollection } from '../useCollection'
+import { useUndoToast } from '../useUndoToast'
 
 export function usePantry() {
   const { haptics } = useServices().adapters
   const [items, updateItems] = useCollection(pantryCollection)
-  const showToast = useToast()
+  const showUndoToast = useUndoToast()
 
   const storeItems = newItems => updateItems(stored => addPantryItems(stored, newItems))
 
@@ -22,7 +22,7 @@ export function usePantry() {
 
   async function removeItems(removedItems, message) {
     if (await updateItems(stored => removePantryItems(stored, removedItems))) {
-      showToast(message, { label: 'Undo', onPress: () => storeItems(removedItems) })
+      showUndoToast(message, () => storeItems(removedItems))
     }
   }
 

@@ -1,10 +1,11 @@
 import { useServices } from '../../context/ServicesContext'
 import { useToast } from '../../context/ToastContext'
 import { formatSlot } from '../../domain/plan/dates'
-import { findEntry, upsertEntry, removeEntry, restoreEntry, setEntryServings } from '../../domain/plan/entries'
+import { findEntry, upsertEntry, removeEntry, restoreEntry } from '../../domain/plan/entries'
 import { menuPlanCollection } from '../../store/collections/menuPlan'
 import { useCollection } from '../useCollection'
 import { useSaveRecipeCopy } from '../useSaveRecipeCopy'
+import { useUndoToast } from '../useUndoToast'
 
 /** @param {{ announcesAddition?: boolean }} [options] Shows a toast for an addition, where the plan is not in view. */
 export function usePlanEdits({ announcesAddition = false } = {}) {
@@ -12,9 +13,10 @@ export function usePlanEdits({ announcesAddition = false } = {}) {
   const [entries, updateEntries] = useCollection(menuPlanCollection)
   const saveRecipeCopy = useSaveRecipeCopy()
   const showToast = useToast()
+  const showUndoToast = useUndoToast()
 
   function offerUndo(message, revertChange) {
-    showToast(message, { label: 'Undo', onPress: () => updateEntries(revertChange) })
+    showUndoToast(message, () => updateEntries(revertChange))
   }
 
   async function planMeal(recipe, { date, slot, servings = recipe.servings }) {
@@ -42,9 +44,5 @@ export function usePlanEdits({ announcesAddition = false } = {}) {
     }
   }
 
-  function changeServings(entry, servings) {
-    return updateEntries(stored => setEntryServings(stored, entry.id, servings))
-  }
-
-  return { planMeal, removeMeal, changeServings }
+  return { planMeal, removeMeal }
 }

@@ -1,12 +1,12 @@
 import { useCallback } from 'react'
-import { useToast } from '../../context/ToastContext'
 import { addRecentSearch } from '../../domain/search/addRecentSearch'
 import { recentSearchesCollection } from '../../store/collections/recentSearches'
 import { useCollection } from '../useCollection'
+import { useUndoToast } from '../useUndoToast'
 
 export function useRecentSearches() {
   const [recentSearches, updateRecentSearches] = useCollection(recentSearchesCollection)
-  const showToast = useToast()
+  const showUndoToast = useUndoToast()
 
   const saveRecentSearch = useCallback(
     search => updateRecentSearches(stored => addRecentSearch(stored, search)),
@@ -15,7 +15,7 @@ export function useRecentSearches() {
 
   async function clearRecentSearches() {
     if (await updateRecentSearches(() => [])) {
-      showToast('Recent searches cleared', { label: 'Undo', onPress: () => updateRecentSearches(() => recentSearches) })
+      showUndoToast('Recent searches cleared', () => updateRecentSearches(() => recentSearches))
     }
   }
 

@@ -1,7 +1,7 @@
 import { useServices } from '../../context/ServicesContext'
 import { useToast } from '../../context/ToastContext'
 import { formatShareText } from '../../domain/shopping/format'
-import { useFormatOptions } from './useFormatOptions'
+import { useFormatOptions } from '../useFormatOptions'
 
 /** @returns {(sections: import('../../domain/shopping/sections').ShoppingSection[]) => Promise<void>} */
 export function useShareList() {

@@ -1,17 +1,17 @@
 import { useMemo } from 'react'
 import { useServices } from '../../context/ServicesContext'
-import { useToast } from '../../context/ToastContext'
 import { moveLine, toggleLine } from '../../domain/shopping/lines'
 import { removeCheckedLines, removeRecipe, removeRow, restoreParts } from '../../domain/shopping/removal'
 import { formatCount } from '../../domain/text'
 import { shoppingListCollection } from '../../store/collections/shoppingList'
 import { useCollectionUpdate } from '../useCollection'
+import { useUndoToast } from '../useUndoToast'
 
 /** Does not subscribe to the list, so a row that calls it is not rendered again when another row changes. */
 export function useShoppingEdits() {
   const { haptics } = useServices().adapters
   const updateLines = useCollectionUpdate(shoppingListCollection)
-  const showToast = useToast()
+  const showUndoToast = useUndoToast()
 
   return useMemo(() => {
     async function removeWithUndo(applyRemoval, formatMessage) {
@@ -24,7 +24,7 @@ export function useShoppingEdits() {
       // A repeated press removes nothing, and must not replace the Undo of the first.
       if (isSaved && removedParts.length > 0) {
         const undoRemoval = () => updateLines(lines => restoreParts(lines, removedParts))
-        showToast(formatMessage(removedParts.length), { label: 'Undo', onPress: undoRemoval })
+        showUndoToast(formatMessage(removedParts.length), undoRemoval)
       }
       return isSaved
     }
@@ -47,5 +47,5 @@ export function useShoppingEdits() {
         ),
       removeCheckedLines: () => removeWithUndo(removeCheckedLines, count => `Cleared ${formatCount(count, 'item')}`),
     }
-  }, [haptics, showToast, updateLines])
+  }, [haptics, showUndoToast, updateLines])
 }

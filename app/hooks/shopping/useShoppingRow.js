@@ -1,5 +1,5 @@
 import { formatLine } from '../../domain/shopping/format'
-import { useFormatOptions } from './useFormatOptions'
+import { useFormatOptions } from '../useFormatOptions'
 import { useShoppingEdits } from './useShoppingEdits'
 
 /**

@@ -4,6 +4,7 @@ import * as timerRules from '../../domain/cooking/timers'
 import { timersCollection } from '../../store/collections/timers'
 import { useCollectionUpdate } from '../useCollection'
 import { useOptionalCollection } from '../useOptionalCollection'
+import { useUndoToast } from '../useUndoToast'
 import { useRequestNotificationPermission } from './useNotificationPermission'
 
 /** The timers of every recipe, oldest first. */
@@ -13,6 +14,7 @@ export function useTimers() {
   const updateTimers = useCollectionUpdate(timersCollection)
   const requestNotificationPermission = useRequestNotificationPermission()
   const showToast = useToast()
+  const showUndoToast = useUndoToast()
 
   const applyRule = (rule, timer) => updateTimers(stored => rule(stored, timer, Date.now()))
 
@@ -32,7 +34,7 @@ export function useTimers() {
 
   async function stopTimerWithUndo(timer) {
     if (await applyRule(timerRules.stopTimer, timer)) {
-      showToast('Timer canceled', { label: 'Undo', onPress: () => applyRule(timerRules.upsertTimer, timer) })
+      showUndoToast('Timer canceled', () => applyRule(timerRules.upsertTimer, timer))
     }
   }
 

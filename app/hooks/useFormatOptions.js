@@ -1,5 +1,5 @@
-import { useCatalog } from '../useCatalog'
-import { useSettings } from '../useSettings'
+import { useCatalog } from './useCatalog'
+import { useSettings } from './useSettings'
 
 /** @returns The options that formatLine and formatIngredientRow require. */
 export function useFormatOptions() {

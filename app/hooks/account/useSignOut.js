@@ -1,0 +1,14 @@
+import { useServices } from '../../context/ServicesContext'
+import { useToast } from '../../context/ToastContext'
+import { useOutboxItems } from '../contribute/useOutbox'
+
+export function useSignOut() {
+  const { session } = useServices()
+  const showToast = useToast()
+  const hasUnsentItems = useOutboxItems().length > 0
+
+  return async function signOut() {
+    await session.signOut()
+    showToast(hasUnsentItems ? 'Signed out. Your unsent recipes will be here when you sign in again.' : 'Signed out')
+  }
+}
