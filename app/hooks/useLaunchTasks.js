@@ -9,7 +9,7 @@ export function useLaunchTasks() {
   const { checkForUpdate } = useCatalogUpdate({ isAutomatic: true })
 
   useEffect(() => {
-    // In this order, or the cleanup would remove the images of an update that is still downloading.
+    // In this order, because the cleanup waits for a running update and must precede any Undo.
     // A failed cleanup only costs space until the next launch.
     Promise.allSettled([removeUnusedDownloads(services)]).then(() => checkForUpdate())
   }, [services, checkForUpdate])

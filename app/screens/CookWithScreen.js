@@ -39,7 +39,7 @@ export function CookWithScreen() {
         actions={hasItems && <TextButton label='Clear pantry' onPress={pantry.clearPantry} />}
       />
       <PantryField input={input} />
-      <KeyboardAvoidingView behavior='padding' style={styles.body}>
+      <KeyboardAvoidingView automaticOffset behavior='padding' style={styles.body}>
         {input.isBlank ? (
           <PantryContent pantry={pantry} />
         ) : (

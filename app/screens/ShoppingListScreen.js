@@ -58,7 +58,7 @@ export function ShoppingListScreen({ navigation }) {
         <AddItemField onAdded={setAddedLineId} />
         {hasLines && <ShoppingProgress checkedCount={checkedCount} lineCount={lines.length} />}
       </View>
-      <KeyboardAvoidingView behavior='padding' style={styles.body}>
+      <KeyboardAvoidingView automaticOffset behavior='padding' style={styles.body}>
         {hasLines ? (
           <ShoppingRows grouping={grouping} sections={sections} addedLineId={addedLineId} />
         ) : (

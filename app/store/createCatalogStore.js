@@ -5,7 +5,7 @@ import { createDeviceQuery } from './deviceQuery'
 
 const INDEX_NAMES = ['recipesById', 'ingredientsById', 'appliancesById', 'articlesById', 'tagsById']
 
-/** An item that an update removes leaves the lists, but its id resolves until the next launch, for any open screen. */
+/** Keeps the items that an update removes in the id indexes until the next launch, for any open screen. */
 function retainRemovedItems(catalog, previousCatalog) {
   const mergedIndexes = INDEX_NAMES.map(name => [name, new Map([...previousCatalog[name], ...catalog[name]])])
   return { ...catalog, ...Object.fromEntries(mergedIndexes) }
@@ -42,6 +42,9 @@ export function createCatalogStore({ bundledCatalog, storage, images, apiClient,
   return {
     query,
     read: readCatalog,
+
+    /** Resolves once the running update, if there is one, has succeeded or failed. */
+    waitForUpdate: () => Promise.allSettled([runningUpdate]),
 
     /** @returns {Promise<boolean>} Whether a newer catalog was installed. Concurrent calls share one update. */
     update() {

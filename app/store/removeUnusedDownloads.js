@@ -3,6 +3,7 @@ import { bookmarksCollection } from './collections/bookmarks'
 import { cookingProgressCollection } from './collections/cookingProgress'
 import { menuPlanCollection } from './collections/menuPlan'
 import { recipeCopiesCollection } from './collections/recipeCopies'
+import { shoppingListCollection } from './collections/shoppingList'
 import { timersCollection } from './collections/timers'
 
 const COLLECTIONS_WITH_RECIPE_IDS = [
@@ -12,10 +13,18 @@ const COLLECTIONS_WITH_RECIPE_IDS = [
   timersCollection,
 ]
 
-/** Removes the recipe copies and images that nothing refers to. Runs at launch, when no Undo can need them. */
-export async function removeUnusedDownloads({ collections, catalogStore, images }) {
+async function readUsedRecipeIds(collections) {
   const lists = await Promise.all(COLLECTIONS_WITH_RECIPE_IDS.map(collections.read))
-  const usedRecipeIds = new Set(lists.flat().map(item => item.recipeId))
+  const shoppingLines = await collections.read(shoppingListCollection)
+  const recipeQuantities = shoppingLines.flatMap(line => line.recipeQuantities)
+  return new Set([...lists.flat(), ...recipeQuantities].map(item => item.recipeId))
+}
+
+/** Removes unreferenced recipe copies and images. Runs at launch and on erasure, when no Undo can need them. */
+export async function removeUnusedDownloads({ collections, catalogStore, images }) {
+  // The images of an update are unreferenced until its catalog is installed.
+  await catalogStore.waitForUpdate()
+  const usedRecipeIds = await readUsedRecipeIds(collections)
   const isUsed = recipe => usedRecipeIds.has(recipe.id)
 
   const usedCopies = await collections.update(recipeCopiesCollection, copies =>

@@ -94,3 +94,9 @@ test('shows the oldest items of a large pantry on request', async () => {
 
   expect(screen.getByRole('button', { name: 'Remove Beef' })).toBeOnTheScreen()
 })
+
+test('measures keyboard avoidance in window coordinates, which include the timer bar', async () => {
+  await renderCookWith([])
+
+  expect(screen.UNSAFE_getByProps({ behavior: 'padding' }).props.automaticOffset).toBe(true)
+})

@@ -1,6 +1,8 @@
 import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native'
 import * as rowContentModule from '../../app/components/shopping/RowContent'
+import { recipeCopiesCollection } from '../../app/store/collections/recipeCopies'
 import { pressButton, pressControl } from '../support/actions'
+import { buildCommunityRecipe } from '../support/factories'
 import { buildNumberedLines, buildRecipeWith, buildShoppingList, buildTextLine } from '../support/planning'
 import { renderApp } from '../support/renderApp'
 
@@ -179,9 +181,10 @@ test('reports a failure to share', async () => {
 })
 
 describe('the checklist of Recipe Detail', () => {
-  async function openChecklist({ servings = 4, shoppingList = [] } = {}) {
-    await renderApp('RecipeDetail', { params: { recipe: SATAY, servings }, stored: { shoppingList } })
+  async function openChecklist({ recipe = SATAY, servings = 4, shoppingList = [] } = {}) {
+    const services = await renderApp('RecipeDetail', { params: { recipe, servings }, stored: { shoppingList } })
     await pressButton('Add to shopping list')
+    return services
   }
 
   test('adds the checked rows at the chosen servings', async () => {
@@ -192,6 +195,21 @@ describe('the checklist of Recipe Detail', () => {
     await pressButton('View')
 
     expect(getRowLabels()).toEqual(['750 g flank steak'])
+  })
+
+  test('does not offer water', async () => {
+    await openChecklist({ recipe: buildRecipeWith('Brine', [1, 'l', 'water'], [1, 'tsp', 'salt']) })
+
+    expect(await screen.findByRole('checkbox')).toHaveTextContent(/1 tsp salt/)
+  })
+
+  test('saves a copy of a community recipe', async () => {
+    const recipe = buildCommunityRecipe()
+    const { collections } = await openChecklist({ recipe })
+
+    await pressButton('Add 1 item')
+
+    expect(await collections.read(recipeCopiesCollection)).toEqual([recipe])
   })
 
   test('cannot add an empty selection', async () => {
@@ -207,4 +225,10 @@ describe('the checklist of Recipe Detail', () => {
 
     expect(await screen.findByText(/already on your list/)).toBeOnTheScreen()
   })
+})
+
+test('measures keyboard avoidance in window coordinates, which include the timer bar', async () => {
+  await renderShoppingList([])
+
+  expect(screen.UNSAFE_getByProps({ behavior: 'padding' }).props.automaticOffset).toBe(true)
 })

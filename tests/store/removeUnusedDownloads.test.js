@@ -1,6 +1,9 @@
+import { setImmediate } from 'node:timers/promises'
 import { recipeCopiesCollection } from '../../app/store/collections/recipeCopies'
 import { removeUnusedDownloads } from '../../app/store/removeUnusedDownloads'
-import { buildBookmarks, buildCommunityRecipe } from '../support/factories'
+import { bundledCatalog } from '../support/catalog'
+import { buildBookmarks, buildCommunityRecipe, buildRecipe } from '../support/factories'
+import { buildShoppingList } from '../support/planning'
 import { createTestServices } from '../support/services'
 
 const recipe = buildCommunityRecipe()
@@ -16,6 +19,7 @@ async function createServicesWithCopy(stored) {
 test.each([
   ['bookmarked', { bookmarks }],
   ['planned', { menuPlan: [planEntry] }],
+  ['listed', { shoppingList: buildShoppingList(recipe) }],
 ])('keeps the copy and photo of a %s recipe', async (_, stored) => {
   const services = await createServicesWithCopy(stored)
 
@@ -41,4 +45,24 @@ test('removes nothing when a list cannot be read', async () => {
   await expect(removeUnusedDownloads(services)).rejects.toThrow('database locked')
 
   expect(await services.collections.read(recipeCopiesCollection)).toEqual([recipe])
+})
+
+test('keeps the images of a catalog update that is in progress', async () => {
+  const services = createTestServices()
+  const { adapters, apiMock, catalogStore, images } = services
+  const newRecipe = buildRecipe()
+  const catalogVersion = bundledCatalog.catalogVersion + 1
+  apiMock.onGet('/catalog/version').reply(200, { catalogVersion })
+  apiMock.onGet('/catalog').reply(200, { ...bundledCatalog, catalogVersion, recipes: [newRecipe] })
+  let cleanup
+  adapters.imageFiles.downloadFile.mockImplementationOnce(async (url, fileName) => {
+    adapters.imageFiles.files.set(fileName, url)
+    cleanup = removeUnusedDownloads(services)
+    await setImmediate()
+  })
+
+  await catalogStore.update()
+  await cleanup
+
+  expect(images.getSource(newRecipe.photoUri).uri).toMatch(/^file:/)
 })

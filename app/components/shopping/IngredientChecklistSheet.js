@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { formatIngredientRow } from '../../domain/quantity/formatIngredientRow'
-import { getRecipeLines } from '../../domain/shopping/lines'
+import { getPurchasableRows, getRecipeLines } from '../../domain/shopping/lines'
 import { formatCount } from '../../domain/text'
 import { toggleItem } from '../../domain/toggleItem'
 import { useShoppingAdditions } from '../../hooks/shopping/useShoppingAdditions'
@@ -32,7 +32,8 @@ export function IngredientChecklistSheet({ recipe, initialServings, onClose }) {
   const isListed = getRecipeLines(useShoppingLines(), recipe.id).length > 0
   const [servings, setServings] = useState(initialServings)
   const [uncheckedRows, setUncheckedRows] = useState([])
-  const rows = recipe.ingredients.filter(row => !uncheckedRows.includes(row))
+  const purchasableRows = getPurchasableRows(recipe)
+  const rows = purchasableRows.filter(row => !uncheckedRows.includes(row))
 
   function handleToggle(row) {
     setUncheckedRows(current => toggleItem(current, row))
@@ -55,13 +56,13 @@ export function IngredientChecklistSheet({ recipe, initialServings, onClose }) {
       <View style={styles.controls}>
         <ServingsStepper servings={servings} onChange={setServings} />
         {uncheckedRows.length === 0 ? (
-          <TextButton label='Select none' onPress={() => setUncheckedRows(recipe.ingredients)} />
+          <TextButton label='Select none' onPress={() => setUncheckedRows(purchasableRows)} />
         ) : (
           <TextButton label='Select all' onPress={() => setUncheckedRows([])} />
         )}
       </View>
       <RowGroup>
-        {recipe.ingredients.map((row, rowIndex) => (
+        {purchasableRows.map((row, rowIndex) => (
           <ChecklistRow
             key={rowIndex}
             row={row}

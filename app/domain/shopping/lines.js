@@ -23,9 +23,15 @@ import { normalizeText } from '../search/words'
  */
 
 export const DEFAULT_AISLE_ID = 'other'
-/** Holds the water, salt and pepper of recipes, so that "5 L water" is not listed among the drinks to buy. */
+/** Holds the recipe rows whose ingredient has isStaple, such as salt and pepper. */
 export const STAPLES_AISLE = { id: 'staples', name: 'Probably at home' }
 export const MAX_LABEL_LENGTH = 100
+const WATER_INGREDIENT_ID = 'water'
+
+/** @returns {import('../catalog').RecipeIngredient[]} recipe.ingredients without water. */
+export function getPurchasableRows(recipe) {
+  return recipe.ingredients.filter(row => row.ingredientId !== WATER_INGREDIENT_ID)
+}
 
 export function isTextLine(line) {
   return line.recipeQuantities.length === 0
@@ -45,34 +51,49 @@ function getAisleId(ingredient) {
 }
 
 /** A community row with no ingredientId is free text, so its id is unique to its recipe. */
-function getLineId(recipe, row, unit) {
-  return `${row.ingredientId ?? `${recipe.id}:${row.name}`}:${unit ?? ''}`
+function getLineId(recipe, row) {
+  return `${row.ingredientId ?? `${recipe.id}:${row.name}`}:${row.unit ?? ''}`
+}
+
+/**
+ * Sets the unit that a line stores. A count with a pieceUnit takes that unit if the catalog has it ("3 cloves garlic"),
+ * and otherwise becomes free text ("4 lime wedges").
+ */
+function resolveUnit(row, { ingredientsById, unitsById }) {
+  const unit = row.quantity === null ? null : (row.unit ?? WHOLE_UNIT_ID)
+  if (unit !== WHOLE_UNIT_ID || !row.pieceUnit) {
+    return { ...row, unit }
+  }
+  const ingredient = ingredientsById.get(row.ingredientId)
+  return ingredient && unitsById.has(row.pieceUnit)
+    ? { ...row, unit: row.pieceUnit, name: ingredient.name }
+    : { ...row, unit, ingredientId: null }
 }
 
 /**
  * @param {import('../catalog').Recipe} recipe
  * @param {object} options
  * @param {import('../catalog').IndexedCatalog} options.catalog
- * @param {import('../catalog').RecipeIngredient[]} [options.rows] A subset of recipe.ingredients.
+ * @param {import('../catalog').RecipeIngredient[]} [options.rows] A subset of getPurchasableRows(recipe).
  * @param {number} [options.servings]
  * @param {string | null} [options.planDate]
  * @returns {ShoppingLine[]} One line per row, not merged.
  */
 export function createRecipeLines(
   recipe,
-  { catalog, rows = recipe.ingredients, servings = recipe.servings, planDate = null },
+  { catalog, rows = getPurchasableRows(recipe), servings = recipe.servings, planDate = null },
 ) {
   const source = { recipeId: recipe.id, recipeName: recipe.name, planDate, isScaled: servings !== recipe.servings }
 
-  return rows.map(row => {
+  return rows.map(recipeRow => {
+    const row = resolveUnit(recipeRow, catalog)
     const quantity = row.quantity === null ? null : (row.quantity * servings) / recipe.servings
-    const unit = quantity === null ? null : (row.unit ?? WHOLE_UNIT_ID)
     return {
-      id: getLineId(recipe, row, unit),
+      id: getLineId(recipe, row),
       ingredientId: row.ingredientId,
       label: formatIngredientRow({ ...row, quantity }, { catalog, unitSystem: 'metric' }).name,
-      aisle: getAisleId(catalog.ingredientsById.get(row.ingredientId)),
-      unit,
+      aisle: getAisleId(catalog.ingredientsById.get(recipeRow.ingredientId)),
+      unit: row.unit,
       checked: false,
       recipeQuantities: [{ ...source, quantity }],
     }

@@ -8,12 +8,14 @@ import { formatCount } from '../../domain/text'
 import { shoppingListCollection } from '../../store/collections/shoppingList'
 import { useCatalog } from '../useCatalog'
 import { useCollectionUpdate } from '../useCollection'
+import { useSaveRecipeCopy } from '../useSaveRecipeCopy'
 
 export function useShoppingAdditions() {
   const { haptics, ids } = useServices().adapters
   const navigation = useNavigation()
   const catalog = useCatalog()
   const updateLines = useCollectionUpdate(shoppingListCollection)
+  const saveRecipeCopy = useSaveRecipeCopy()
   const showToast = useToast()
 
   async function saveAddition(applyChange, message) {
@@ -24,10 +26,12 @@ export function useShoppingAdditions() {
   }
 
   /** @param {{ rows: import('../../domain/catalog').RecipeIngredient[], servings: number }} options */
-  function addRecipe(recipe, options) {
+  async function addRecipe(recipe, options) {
     const newLines = createRecipeLines(recipe, { catalog, ...options })
     const message = `Added ${formatCount(newLines.length, 'item')} to your list`
-    return saveAddition(lines => addLines(lines, newLines), message)
+    if (await saveRecipeCopy(recipe)) {
+      await saveAddition(lines => addLines(lines, newLines), message)
+    }
   }
 
   /** @param {import('../../domain/pantry/rankRecipes').PantryMatch} match */

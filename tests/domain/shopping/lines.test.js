@@ -1,5 +1,6 @@
 import { createRecipeLines, createTextLine, moveLine, toggleLine } from '../../../app/domain/shopping/lines'
 import { catalog } from '../../support/catalog'
+import { buildCommunityRecipe, buildCommunityRow } from '../../support/factories'
 import { buildRecipeWith, buildTextLine, formatLines } from '../../support/planning'
 
 const STEW = buildRecipeWith('Stew', [500, 'g', 'beef-chuck'], [1, 'whole', 'onion'], [null, null, 'salt'])
@@ -16,6 +17,24 @@ describe('createRecipeLines', () => {
     const lines = createRecipeLines(STEW, { catalog, rows: [STEW.ingredients[1]] })
 
     expect(formatLines(lines)).toEqual(['1 onion'])
+  })
+
+  test.each([
+    [{ ingredientId: 'garlic', name: 'garlic cloves', unit: null, pieceUnit: 'clove' }, '3 cloves garlic'],
+    [{ ingredientId: 'garlic', name: 'garlic cloves', unit: 'whole', pieceUnit: 'clove' }, '3 cloves garlic'],
+    [{ ingredientId: 'garlic', name: 'garlic cloves', unit: 'g', pieceUnit: 'clove' }, '3 g garlic'],
+    [{ ingredientId: 'lime', name: 'lime wedges', unit: null, pieceUnit: 'wedge' }, '3 lime wedges'],
+    [{ ingredientId: null, name: 'halloumi slices', unit: null, pieceUnit: 'slice' }, '3 halloumi slices'],
+  ])('lists the community row %j as "%s"', (row, expectedText) => {
+    const recipe = buildCommunityRecipe({ ingredients: [buildCommunityRow({ ...row, quantity: 3 })] })
+
+    expect(formatLines(createRecipeLines(recipe, { catalog }))).toEqual([expectedText])
+  })
+
+  test('omits water', () => {
+    const brine = buildRecipeWith('Brine', [1, 'l', 'water'], [1, 'tsp', 'salt'])
+
+    expect(formatLines(createRecipeLines(brine, { catalog }))).toEqual(['1 tsp salt'])
   })
 })
 

@@ -24,12 +24,12 @@ describe('groupByAisle', () => {
   })
 
   test("lists a recipe's staples last, and a typed staple in its aisle", () => {
-    const broth = buildRecipeWith('Broth', [3, 'l', 'water'], [1, 'tsp', 'salt'])
+    const broth = buildRecipeWith('Broth', [2, 'tsp', 'black-pepper'], [1, 'tsp', 'salt'])
     const lines = [...buildShoppingList(broth), buildTextLine('Salt')]
 
     expect(formatSections(groupByAisle(lines, catalog.aisles))).toEqual([
       ['Spices', 'Salt'],
-      ['Probably at home', '3 L water', '1 tsp salt'],
+      ['Probably at home', '2 tsp black pepper', '1 tsp salt'],
     ])
   })
 
