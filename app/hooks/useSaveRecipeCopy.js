@@ -16,7 +16,7 @@ export function useSaveRecipeCopy() {
       if (recipe.source === 'catalog') {
         return true
       }
-      // Not awaited: a photo that fails to download is still fetched whenever the phone is online.
+      // Not awaited: refreshRecipeCopies repeats a failed download.
       Promise.allSettled([images.download(recipe.photoUri)])
       return updateRecipeCopies(copies => [...copies.filter(copy => copy.id !== recipe.id), recipe])
     },

@@ -1,20 +1,24 @@
 import { GoBack } from '../components/account/GoBack'
-import { Notice } from '../components/core/Notice'
 import { Screen } from '../components/core/Screen'
+import { StatusNotice } from '../components/submissions/StatusNotice'
 import { SubmissionPreview } from '../components/submissions/SubmissionPreview'
 import { useUserId } from '../hooks/account/useSession'
+import { useOwnSubmissions } from '../hooks/submissions/useOwnSubmissions'
+
+function OwnSubmission({ initialSubmission }) {
+  const { query } = useOwnSubmissions()
+  const submission = query.data?.find(({ id }) => id === initialSubmission.id) ?? initialSubmission
+
+  return (
+    <Screen>
+      <SubmissionPreview submission={submission} notice={<StatusNotice status={submission.status} />} />
+    </Screen>
+  )
+}
 
 export function PendingRecipeScreen({ route }) {
   const { submission } = route.params
   const isAuthor = useUserId() === submission.recipe.authorId
-  const notice = <Notice icon='clock-outline'>Waiting for review. Only you and the moderators can see this.</Notice>
 
-  if (!isAuthor) {
-    return <GoBack />
-  }
-  return (
-    <Screen>
-      <SubmissionPreview submission={submission} notice={notice} />
-    </Screen>
-  )
+  return isAuthor ? <OwnSubmission initialSubmission={submission} /> : <GoBack />
 }

@@ -54,6 +54,7 @@ function createNotificationsStandIn(state) {
     async replaceSchedule(notifications) {
       state.scheduledNotifications = notifications
     },
+    dismissDelivered: async () => {},
     openSettings: () => {},
   }
 }

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 import { enterText, pressButton } from '../support/actions'
-import { buildErrorBody, SAM } from '../support/communityFactories'
+import { buildErrorBody, buildOutboxItem, SAM } from '../support/communityFactories'
 import { createSignedInServices } from '../support/communityServices'
 import { buildBookmarks } from '../support/factories'
 import { renderApp } from '../support/renderApp'
@@ -98,6 +98,18 @@ describe('Settings', () => {
     await confirmDeletion('Erase my data on this phone', 'Erase everything')
 
     expect(await adapters.storage.getAllKeys()).toEqual([])
+  })
+
+  test.each([
+    ['queued', 'Signed out. Your unsent recipes will be here when you sign in again.'],
+    ['withdrawn', 'Signed out'],
+  ])('after sign-out with a %s outbox item, says "%s"', async (status, expectedText) => {
+    const stored = { outbox: [buildOutboxItem({ status })] }
+    await renderApp('Settings', { services: await createSignedInServices({ stored, isOnline: false }) })
+
+    await pressButton('Sign out')
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen()
   })
 
   test('unblocks an author', async () => {

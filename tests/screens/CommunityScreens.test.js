@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native'
 import { RefreshControl } from 'react-native'
+import { recipeCopiesCollection } from '../../app/store/collections/recipeCopies'
 import { pressButton } from '../support/actions'
 import { buildErrorBody, buildOutboxItem, buildSubmission, MORGAN, SUBMISSION_ID } from '../support/communityFactories'
 import { createSignedInServices } from '../support/communityServices'
@@ -38,6 +39,10 @@ async function renderSubmissions(itemOverrides, submissions = []) {
   return renderApp('MySubmissions', { services })
 }
 
+function emitStatusChange({ adapters }) {
+  return act(async () => adapters.sockets.emitEvent({ type: 'statusChanged' }))
+}
+
 async function confirmOption(name) {
   await pressButton('Options for Sunday Pot Roast')
   await pressButton(name)
@@ -61,6 +66,33 @@ describe('Community', () => {
     await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh())
 
     expect(screen.getByText('Match Day Chili')).toBeOnTheScreen()
+  })
+
+  test('shows a recipe after its live approval', async () => {
+    const services = await createSignedInServices()
+    services.apiMock.onGet('/community').reply(200, { items: [STEAK], nextCursor: null })
+    await renderApp('Community', { services })
+    services.apiMock.onGet('/community').reply(200, { items: [CHILI, STEAK], nextCursor: null })
+
+    await emitStatusChange(services)
+
+    expect(screen.getByText('Match Day Chili')).toBeOnTheScreen()
+  })
+
+  test('refreshes a saved copy and saves no other recipe', async () => {
+    const stored = { bookmarks: buildBookmarks([STEAK.id]), recipeCopies: [{ ...STEAK, authorName: 'Old name' }] }
+
+    const { collections } = await renderCommunity([{ items: [CHILI, STEAK] }], stored)
+
+    expect(await collections.read(recipeCopiesCollection)).toEqual([STEAK])
+  })
+
+  test('downloads the missing photo of a saved copy', async () => {
+    const stored = { bookmarks: buildBookmarks([STEAK.id]), recipeCopies: [STEAK] }
+
+    const { images } = await renderCommunity([{ items: [STEAK] }], stored)
+
+    expect(images.getSource(STEAK.photoUri).uri).toMatch(/^file:/)
   })
 
   test('hides only the recipes of an author who is blocked', async () => {
@@ -102,6 +134,19 @@ describe('My Submissions', () => {
 
     expect(screen.getByText('Share your first recipe')).toBeOnTheScreen()
     expect(adapters.photoFiles.listFileNames()).toEqual([])
+  })
+
+  test.each([
+    ['approved', /^Published\. Everyone/],
+    ['rejected', /^A moderator sent this back/],
+  ])('updates the notice of an open pending recipe that becomes %s', async (status, expectedText) => {
+    const services = await renderSubmissions({ authorId: MORGAN.userId }, [buildSubmission()])
+    await pressButton(/^Sunday Pot Roast/)
+    services.apiMock.onGet('/submissions/mine').reply(200, { items: [buildSubmission({ status })] })
+
+    await emitStatusChange(services)
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen()
   })
 
   test('returns to the rejected version when changes to it are discarded', async () => {

@@ -75,6 +75,7 @@ function createFakeNotifications() {
     async replaceSchedule(schedule) {
       notifications.schedule = schedule
     },
+    dismissDelivered: jest.fn(async () => {}),
     openSettings: jest.fn(),
     openAlarmSettings: jest.fn(),
 

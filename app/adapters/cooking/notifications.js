@@ -71,6 +71,7 @@ export function createNotifications() {
       return lastWrite
     },
 
+    dismissDelivered: () => Notifications.dismissAllNotificationsAsync(),
     openSettings: () => Linking.openSettings(),
     openAlarmSettings: () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
   }

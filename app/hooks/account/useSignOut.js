@@ -5,7 +5,7 @@ import { useOutboxItems } from '../contribute/useOutbox'
 export function useSignOut() {
   const { session } = useServices()
   const showToast = useToast()
-  const hasUnsentItems = useOutboxItems().length > 0
+  const hasUnsentItems = useOutboxItems().some(item => item.status !== 'withdrawn')
 
   return async function signOut() {
     await session.signOut()

@@ -9,9 +9,9 @@ const MIN_SCROLLABLE_COUNT = 4
 
 /** @returns The loaded recipes without blocked authors and exclusions; hiddenCount counts only the exclusions. */
 export function useCommunityRecipes() {
-  const { apiClient } = useServices()
+  const services = useServices()
   const { blockedAuthors } = useBlockedAuthors()
-  const query = useInfiniteQuery(createCommunityQuery(apiClient))
+  const query = useInfiniteQuery(createCommunityQuery(services))
   const { data, fetchNextPage, fetchStatus, hasNextPage, isError } = query
 
   const unblockedRecipes = useMemo(() => {

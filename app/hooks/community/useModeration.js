@@ -24,7 +24,7 @@ function useDecision({ sendDecision, successMessage, onClosed }) {
   const showToast = useToast()
 
   function closeReview(message) {
-    serverCache.invalidateAccountData()
+    serverCache.invalidateAll()
     showToast(message)
     onClosed?.()
   }

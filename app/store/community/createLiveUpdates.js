@@ -4,7 +4,7 @@ import { openEventStream } from '../../api/events'
 const FIRST_RECONNECT_DELAY_MS = 2000
 const MAX_RECONNECT_DELAY_MS = 60_000
 
-/** Refetches the account's lists when the server announces a status change. */
+/** Refetches Community and the account's lists when the server announces a status change. */
 export function createLiveUpdates({ adapters, apiClient, session, serverCache }) {
   const { appState, sockets } = adapters
   let reconnectDelayMs = FIRST_RECONNECT_DELAY_MS
@@ -18,7 +18,7 @@ export function createLiveUpdates({ adapters, apiClient, session, serverCache })
       Promise.allSettled([session.refreshProfile()])
     }
     // Also on "ready", because the server does not replay the events that were missed.
-    serverCache.invalidateAccountData()
+    serverCache.invalidateAll()
   }
 
   function scheduleReconnect() {

@@ -45,13 +45,17 @@ export function createServerCache({ apiClient, queryClient, storage }) {
     return persister.removeClient()
   }
 
+  function invalidateAll() {
+    return queryClient.invalidateQueries({ queryKey: SERVER_KEY })
+  }
+
   function replaceSubmission(authorId, submissionId, replacements) {
     const { queryKey } = createOwnSubmissionsQuery(apiClient, authorId)
     queryClient.setQueryData(queryKey, (cached = []) => [
       ...replacements,
       ...cached.filter(submission => submission.id !== submissionId),
     ])
-    queryClient.invalidateQueries({ queryKey: SERVER_KEY })
+    invalidateAll()
   }
 
   return {
@@ -65,7 +69,7 @@ export function createServerCache({ apiClient, queryClient, storage }) {
         shouldDehydrateQuery: query => isPersistedKey(query.queryKey) && query.state.data !== undefined,
       },
     },
-    invalidateAccountData: () => queryClient.invalidateQueries({ queryKey: ACCOUNT_KEY }),
+    invalidateAll,
     setSubmission: (authorId, submission) => replaceSubmission(authorId, submission.id, [submission]),
     removeSubmission: (authorId, submissionId) => replaceSubmission(authorId, submissionId, []),
     removeAccountData: () => removeQueries(ACCOUNT_KEY),

@@ -13,6 +13,7 @@ export async function erasePersonalData(services) {
   await Promise.all([
     removeUnusedDownloads(services),
     adapters.notifications.replaceSchedule([]),
+    adapters.notifications.dismissDelivered(),
     adapters.imageCache.clear(),
   ])
 }

@@ -1,6 +1,7 @@
 import { fetchCommunityPage } from '../../api/community'
 import { fetchPendingPage, fetchReportPage } from '../../api/moderation'
 import { fetchOwnSubmissions } from '../../api/submissions'
+import { refreshRecipeCopies } from './refreshRecipeCopies'
 
 export const SERVER_KEY = ['server']
 const COMMUNITY_KEY = [...SERVER_KEY, 'community']
@@ -27,8 +28,13 @@ function createPagedQuery(queryKey, fetchPage) {
   }
 }
 
-export function createCommunityQuery(apiClient) {
-  return createPagedQuery(COMMUNITY_KEY, cursor => fetchCommunityPage(apiClient, cursor))
+export function createCommunityQuery(services) {
+  return createPagedQuery(COMMUNITY_KEY, async cursor => {
+    const page = await fetchCommunityPage(services.apiClient, cursor)
+    // Not awaited: a failed refresh is repeated by the next fetch.
+    Promise.allSettled([refreshRecipeCopies(services, page.items)])
+    return page
+  })
 }
 
 export function createOwnSubmissionsQuery(apiClient, userId) {

@@ -7,6 +7,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   cancelAllScheduledNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -107,4 +108,10 @@ test.each([
   mockPlatform(os, version)
 
   expect(createNotifications().needsAlarmPermission).toBe(expected)
+})
+
+test('dismisses delivered notifications', async () => {
+  await createNotifications().dismissDelivered()
+
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled()
 })

@@ -50,7 +50,7 @@ describe('the saved copy of server data', () => {
 
   test('holds only the first page of Community', async () => {
     const services = await createServicesWithData()
-    const { apiClient, apiMock, queryClient } = services
+    const { apiMock, queryClient } = services
     apiMock
       .onGet('/community')
       .replyOnce(200, { items: [buildCommunityRecipe({ name: 'Page one' })], nextCursor: 'next' })
@@ -58,7 +58,7 @@ describe('the saved copy of server data', () => {
       .onGet('/community')
       .replyOnce(200, { items: [buildCommunityRecipe({ name: 'Page two' })], nextCursor: null })
 
-    await queryClient.fetchInfiniteQuery({ ...createCommunityQuery(apiClient), pages: 2 })
+    await queryClient.fetchInfiniteQuery({ ...createCommunityQuery(services), pages: 2 })
 
     expect((await readSettledRows(services)).serverCache.match(/Page \w+/g)).toEqual(['Page one'])
   })
@@ -129,6 +129,14 @@ describe('erasing personal data', () => {
     expect(photoFiles.listFileNames()).toEqual([])
     expect(imageFiles.listFileNames()).toEqual([])
     expect(imageCache.clear).toHaveBeenCalled()
+  })
+
+  test('dismisses delivered notifications', async () => {
+    const services = await createServicesWithData()
+
+    await erasePersonalData(services)
+
+    expect(services.adapters.notifications.dismissDelivered).toHaveBeenCalled()
   })
 
   test('cancels the notifications of running timers', async () => {
