@@ -13,12 +13,14 @@ import { IngredientList } from '../components/recipe/IngredientList'
 import { IngredientTips } from '../components/recipe/IngredientTips'
 import { RecipeOverview } from '../components/recipe/RecipeOverview'
 import { AddToShoppingListButton } from '../components/shopping/AddToShoppingListButton'
+import { useCatalog } from '../hooks/useCatalog'
 import { useSaveRecipeCopy } from '../hooks/useSaveRecipeCopy'
 import * as spacing from '../style/spacing'
 
 export function RecipeDetailScreen({ navigation, route }) {
   // The route carries the recipe itself, because a community recipe is not on the device until a list refers to it.
-  const { recipe } = route.params
+  const { recipe: routeRecipe } = route.params
+  const recipe = useCatalog().recipesById.get(routeRecipe.id) ?? routeRecipe
   const [servings, setServings] = useState(route.params.servings)
   const saveRecipeCopy = useSaveRecipeCopy()
 

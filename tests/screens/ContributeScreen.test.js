@@ -108,6 +108,27 @@ describe('rows', () => {
     expect(await drafts.readItems()).toMatchObject([{ values: { ingredients: [onion] } }])
   })
 
+  test.each([
+    ['Step 1', 'Remove step 1'],
+    ['Ingredient 1 name', 'Remove ingredient 1'],
+  ])('restores the text of "%s" when its removal is undone', async (fieldLabel, buttonName) => {
+    await renderDraft({ values: buildValues({ steps: [{ text: 'Braise.' }, { text: 'Serve.' }] }) })
+    await enterText(fieldLabel, 'Edited text')
+    await pressButton(buttonName)
+
+    await pressButton('Undo')
+
+    expect(screen.getByLabelText(fieldLabel)).toHaveDisplayValue('Edited text')
+  })
+
+  test('offers no Undo for a blank row', async () => {
+    await renderDraft({ values: buildValues({ steps: [{ text: '' }] }) })
+
+    await pressButton('Remove step 1')
+
+    expect(screen.queryByText('Undo')).not.toBeOnTheScreen()
+  })
+
   test('completes an ingredient name from a suggestion', async () => {
     await renderDraft()
 

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { pressButton } from '../support/actions'
-import { catalog } from '../support/catalog'
+import { bundledCatalog, catalog } from '../support/catalog'
 import {
   buildCommunityRecipe,
   buildCommunityRow,
@@ -100,4 +100,16 @@ test('says when a bookmark could not be saved', async () => {
 
   expect(screen.getByText(/^That change wasn’t saved/)).toBeOnTheScreen()
   expect(screen.getByRole('button', { name: 'Add bookmark' })).toBeOnTheScreen()
+})
+
+test('shows the new version of the recipe after a catalog update', async () => {
+  const { apiMock, catalogStore } = await renderRecipeDetail(catalog.recipesById.get('beef-pho'))
+  const catalogVersion = bundledCatalog.catalogVersion + 1
+  const recipes = [buildRecipe({ id: 'beef-pho', steps: ['Char the onion.'] })]
+  apiMock.onGet('/catalog/version').reply(200, { catalogVersion })
+  apiMock.onGet('/catalog').reply(200, { ...bundledCatalog, catalogVersion, recipes })
+
+  await act(() => catalogStore.update())
+
+  expect(screen.getByText('Char the onion.')).toBeOnTheScreen()
 })

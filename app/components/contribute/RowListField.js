@@ -1,6 +1,7 @@
-import { useFieldArray, useFormState } from 'react-hook-form'
+import { useFormState } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 import { formatCount } from '../../domain/text'
+import { useFormRows } from '../../hooks/contribute/useFormRows'
 import * as spacing from '../../style/spacing'
 import { Button } from '../core/Button'
 import { Notice } from '../core/Notice'
@@ -14,7 +15,7 @@ import { FieldAnchor } from './FieldAnchor'
  * @param {React.ComponentType<{ index: number, rowCount: number, onMove: Function, onRemove: Function }>} props.RowFields
  */
 export function RowListField({ name, noun, blankRow, maxRowCount, RowFields }) {
-  const { fields: rows, append, move, remove } = useFieldArray({ name })
+  const { rows, appendRow, moveRow, removeRow } = useFormRows(name, noun)
   const listError = useFormState({ name }).errors[name]
   const message = listError?.message ?? listError?.root?.message
 
@@ -22,12 +23,12 @@ export function RowListField({ name, noun, blankRow, maxRowCount, RowFields }) {
     <FieldAnchor path={name} style={styles.list}>
       {rows.map((row, index) => (
         <FieldAnchor key={row.id} path={`${name}.${index}`}>
-          <RowFields index={index} rowCount={rows.length} onMove={move} onRemove={remove} />
+          <RowFields index={index} rowCount={rows.length} onMove={moveRow} onRemove={removeRow} />
         </FieldAnchor>
       ))}
       {message && <Notice tone='error'>{message}</Notice>}
       {rows.length < maxRowCount ? (
-        <Button variant='secondary' icon='plus' label={`Add ${noun}`} onPress={() => append(blankRow)} />
+        <Button variant='secondary' icon='plus' label={`Add ${noun}`} onPress={() => appendRow(blankRow)} />
       ) : (
         <Notice icon='information-outline'>A recipe can have up to {formatCount(maxRowCount, noun)}.</Notice>
       )}
