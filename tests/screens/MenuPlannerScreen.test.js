@@ -1,5 +1,5 @@
 import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native'
-import { pressButton, pressControl } from '../support/actions'
+import { enterText, pressButton, pressControl } from '../support/actions'
 import { catalog } from '../support/catalog'
 import { buildBookmarks, buildCommunityRecipe } from '../support/factories'
 import { buildMenuPlan, buildPlanEntry } from '../support/planning'
@@ -54,6 +54,15 @@ test("applies exclusions to the picker's search", async () => {
   await userEvent.paste(await screen.findByPlaceholderText('Search recipes'), 'satay')
 
   expect(screen.getByText('1 recipe hidden by your exclusions')).toBeOnTheScreen()
+})
+
+test("warns of an unknown negation in the picker's search", async () => {
+  await renderPlanner()
+  await pressButton('Add Tuesday breakfast')
+
+  await enterText('Search recipes', 'satay without xyzzy')
+
+  expect(screen.getByText(/^We don’t know “xyzzy”/)).toBeOnTheScreen()
 })
 
 test('opens a recipe at the planned servings', async () => {

@@ -13,6 +13,7 @@ import { TextButton } from '../core/TextButton'
 import { useCloseAndRun } from '../core/useCloseAndRun'
 import { HiddenRecipesNotice } from '../exclusions/HiddenRecipesNotice'
 import { RecipeRow } from '../recipe/RecipeRow'
+import { UnknownNegationNotices } from '../search/UnknownNegationNotices'
 
 const PAGE_SIZE = 10
 
@@ -39,7 +40,7 @@ function RecipeBrowser({ slot, onChoose }) {
   const [query, setQuery] = useState('')
   const isSearching = query.trim() !== ''
   const slotFilters = useMemo(() => ({ mealTime: [slot] }), [slot])
-  const { recipes, hiddenCount } = useRecipeSearch(isSearching ? { query } : { filters: slotFilters })
+  const { recipes, hiddenCount, unknownNegations } = useRecipeSearch(isSearching ? { query } : { filters: slotFilters })
 
   return (
     <>
@@ -50,6 +51,7 @@ function RecipeBrowser({ slot, onChoose }) {
         value={query}
         onChangeText={setQuery}
       />
+      <UnknownNegationNotices unknownNegations={unknownNegations} />
       {isSearching ? (
         <RecipeChoices label={formatCount(recipes.length, 'recipe')} recipes={recipes} onChoose={onChoose} />
       ) : (

@@ -4,10 +4,10 @@ import { removeFilters } from '../../domain/search/filters'
 import * as colors from '../../style/colors'
 import * as spacing from '../../style/spacing'
 import { ChipGroup, RemovableChip } from '../core/Chip'
-import { Notice } from '../core/Notice'
 import { Span, Text } from '../core/Text'
 import { SearchToolbar } from './SearchToolbar'
 import { SortButton } from './SortButton'
+import { UnknownNegationNotices } from './UnknownNegationNotices'
 
 function FilterChips({ search }) {
   return (
@@ -32,11 +32,7 @@ export function ResultsHeader({ search, children }) {
     <View style={styles.header}>
       {children}
       {search.filterChips.length > 0 && <FilterChips search={search} />}
-      {result.unknownNegations.map(text => (
-        <Notice key={text} tone='warning' icon='alert-outline' style={styles.spaced}>
-          We don’t know “{text}”, so no recipe was left out for it. Try the name of an ingredient.
-        </Notice>
-      ))}
+      <UnknownNegationNotices unknownNegations={result.unknownNegations} style={styles.spaced} />
       <SearchToolbar search={search}>
         <SortButton
           recipeCount={result.recipes.length}

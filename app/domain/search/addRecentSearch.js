@@ -17,3 +17,8 @@ export function addRecentSearch(recentSearches, { query, searchMode }) {
   const otherSearches = recentSearches.filter(search => normalizeText(search.query) !== normalizeText(query))
   return [{ query: query.trim(), searchMode }, ...otherSearches].slice(0, MAX_RECENT_SEARCH_COUNT)
 }
+
+/** @returns {RecentSearch[]} recentSearches followed by clearedSearches, without duplicates. */
+export function restoreRecentSearches(recentSearches, clearedSearches) {
+  return recentSearches.reduceRight(addRecentSearch, clearedSearches)
+}

@@ -1,5 +1,5 @@
 import { useCallback } from 'react'
-import { addRecentSearch } from '../../domain/search/addRecentSearch'
+import { addRecentSearch, restoreRecentSearches } from '../../domain/search/addRecentSearch'
 import { recentSearchesCollection } from '../../store/collections/recentSearches'
 import { useCollection } from '../useCollection'
 import { useUndoToast } from '../useUndoToast'
@@ -15,7 +15,9 @@ export function useRecentSearches() {
 
   async function clearRecentSearches() {
     if (await updateRecentSearches(() => [])) {
-      showUndoToast('Recent searches cleared', () => updateRecentSearches(() => recentSearches))
+      showUndoToast('Recent searches cleared', () =>
+        updateRecentSearches(stored => restoreRecentSearches(stored, recentSearches)),
+      )
     }
   }
 

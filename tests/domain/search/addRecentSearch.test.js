@@ -1,7 +1,10 @@
-import { addRecentSearch } from '../../../app/domain/search/addRecentSearch'
+import { addRecentSearch, restoreRecentSearches } from '../../../app/domain/search/addRecentSearch'
+
+function buildSearch(query) {
+  return { query, searchMode: 'recipe' }
+}
 
 function addQuery(queries, query) {
-  const buildSearch = text => ({ query: text, searchMode: 'recipe' })
   return addRecentSearch(queries.map(buildSearch), buildSearch(query)).map(search => search.query)
 }
 
@@ -13,4 +16,10 @@ test.each([
   ['ignores a query that is too long to run', ['pho'], 'beef '.repeat(2000), ['pho']],
 ])('%s', (_, queries, query, expectedQueries) => {
   expect(addQuery(queries, query)).toEqual(expectedQueries)
+})
+
+test('restoreRecentSearches keeps the searches made after clearing', () => {
+  const searches = restoreRecentSearches(['larb', 'pho'].map(buildSearch), ['tacos', 'pho'].map(buildSearch))
+
+  expect(searches.map(search => search.query)).toEqual(['larb', 'pho', 'tacos'])
 })

@@ -1,18 +1,8 @@
-const NUMBER_BY_WORD = {
-  a: 1,
-  an: 1,
-  one: 1,
-  two: 2,
-  three: 3,
-  ten: 10,
-  fifteen: 15,
-  twenty: 20,
-  thirty: 30,
-  'half an': 0.5,
-  half: 0.5,
-}
+import { NUMBER_WORDS, parseNumberWords } from '../../quantity/numbers'
+
+const NUMBER_BY_DETERMINER = { a: 1, an: 1, 'half an': 0.5, half: 0.5 }
 const DIGITS = String.raw`\d+(?:\.\d+)?`
-const NUMBER = [DIGITS, ...Object.keys(NUMBER_BY_WORD)].join('|')
+const NUMBER = [DIGITS, NUMBER_WORDS, ...Object.keys(NUMBER_BY_DETERMINER)].join('|')
 const HOUR_UNIT = 'hours?|hrs?|h'
 const MINUTE_UNIT = 'minutes?|minut?|mins?|mi?'
 
@@ -31,7 +21,7 @@ const KCAL = createAmountPattern(`(${DIGITS}) (?:kcals?|cal[a-z]*)`)
 const BARE_NUMBER = createAmountPattern(`(${DIGITS})`)
 
 function parseNumber(text = '0') {
-  return NUMBER_BY_WORD[text] ?? Number(text)
+  return /^\d/.test(text) ? Number(text) : (NUMBER_BY_DETERMINER[text] ?? parseNumberWords(text))
 }
 
 function readAmount(text, { hasBound, isLowerBound }) {

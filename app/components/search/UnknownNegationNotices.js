@@ -1,0 +1,10 @@
+import { Notice } from '../core/Notice'
+
+/** A warning for each negated term of a search that matched no ingredient or tag. */
+export function UnknownNegationNotices({ unknownNegations, style }) {
+  return unknownNegations.map(text => (
+    <Notice key={text} tone='warning' icon='alert-outline' style={style}>
+      We don’t know “{text}”, so no recipe was left out for it. Try the name of an ingredient.
+    </Notice>
+  ))
+}
