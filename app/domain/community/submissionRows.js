@@ -54,7 +54,9 @@ export function buildSubmissionRows(outboxItems, submissions) {
     .map(item => buildOutboxRow(item, findReplacedSubmission(item)))
   const serverRows = submissions.filter(submission => !isReplaced(submission)).map(buildServerRow)
 
-  return [...outboxRows, ...serverRows].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))
+  return [...outboxRows, ...serverRows].sort(
+    (first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
+  )
 }
 
 export function canEditSubmission(row) {
