@@ -2,10 +2,10 @@ const STEP_COUNT = 12
 const FRAME_DURATION_MS = 16
 const LONG_PRESS_DURATION_MS = 900
 
-/** Puts a finger on the center of locator, through the browser's own touch input. */
+/** Starts a touch at the center of locator, through the browser's own touch input. */
 export async function startTouch(locator) {
   const page = locator.page()
-  // Waits until locator is in view, at rest and not covered.
+  // Waits until locator is visible, stable and not covered.
   await locator.click({ trial: true })
   const box = await locator.boundingBox()
   const point = { x: box.x + box.width / 2, y: box.y + box.height / 2 }

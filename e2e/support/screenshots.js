@@ -17,7 +17,7 @@ export async function captureScreen(page, name) {
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${page.viewportSize().width}/${name}.png` })
 }
 
-/** Captures a main screen on the usual, the smallest and the largest phone. */
+/** Captures a main screen in the default viewport and in each of OTHER_VIEWPORTS. */
 export async function captureAllSizes(page, name) {
   const defaultViewport = page.viewportSize()
   await captureScreen(page, name)

@@ -67,7 +67,7 @@ function spellAmount(numeral, followingText, measureUnits) {
 }
 
 /**
- * Writes out what speech engines misread: fractions, ranges, abbreviated units and temperatures. Digits stay.
+ * Writes out what speech engines misread: fractions, ranges, abbreviated units and temperatures. Keeps digits.
  *
  * @param {string} text
  * @param {import('../catalog').Unit[]} units

@@ -6,7 +6,7 @@ import { joinTokens } from './query/tokenizeQuery'
 import { searchRecipes } from './searchRecipes'
 
 /**
- * A change that brings results back. It either replaces some criteria or lifts one exclusion.
+ * A change that yields results. It either replaces some criteria or removes one exclusion.
  *
  * @typedef {object} Relaxation
  * @property {string} label

@@ -87,7 +87,7 @@ export function createSessionStore({ apiClient, tokenStore, collections }) {
       }
     },
 
-    /** Picks up a role or name that changed elsewhere, unless the session changed during the request. */
+    /** Fetches a role or name that changed on the server, unless the session changed during the request. */
     async refreshProfile() {
       const sessionAtRequest = getSession()
       const profile = await fetchProfile(apiClient)

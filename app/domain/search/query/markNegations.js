@@ -22,7 +22,7 @@ function isAllergenOrDiet({ names }) {
   return names.some(name => name.allergenId || name.filter?.facet === 'diet')
 }
 
-/** Beside a negated food, beef or a dish is still the thing to find: "no chili steak", "no onion burger". */
+/** Beside a negated food, beef or a dish is still a search term: "no chili steak", "no onion burger". */
 function isSearchSubject(searchIndex, { tokens, names, isComplete }, segments) {
   const { ingredientsById } = searchIndex.catalog
   const isBeef = ({ ingredient }) => ingredient && getLineageIds(ingredient.id, ingredientsById).includes(BEEF_ID)

@@ -11,7 +11,7 @@ import { getCorrectedWord, joinTokens, tokenizeQuery } from './tokenizeQuery'
 const CONNECTING_ROLES = ['conjunction', 'disjunction', 'preposition', 'stopWord']
 
 /**
- * A recipe name wins over a filter phrase when the query holds the whole name ("thai beef salad"), or when the filter
+ * A recipe name overrides a filter phrase when the query holds the whole name ("thai beef salad"), or when the filter
  * would drop a recipe that the words name ("roast" and Pot Roast, which is braised).
  */
 function isPartOfRecipeName(searchIndex, filterSegment, segments) {
