@@ -85,6 +85,13 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   tabs: { flexDirection: 'row', height: sizes.tabBarHeight, overflow: 'hidden', borderRadius: radii.container },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
   selectedTab: { backgroundColor: colors.surface },
 })

@@ -32,7 +32,7 @@ export function IngredientDetailScreen({ route }) {
             isApproximate={ingredient.isApproximate}
           />
           <Text variant='caption' color={colors.textSecondary}>
-            {ingredient.isApproximate ? 'USDA figures for a similar food.' : 'USDA figures for the edible part.'}
+            {ingredient.isApproximate ? 'Source: USDA, for a similar food.' : 'Source: USDA.'}
           </Text>
         </Section>
         <Section title='Good to know'>

@@ -34,7 +34,7 @@ export function RecipeListScreen({ route }) {
 
   return (
     <Screen>
-      <Header title={getTitle(search, tag)} actions={<RefineButton search={search} style={styles.refineButton} />} />
+      <Header title={getTitle(search, tag)} actions={<RefineButton search={search} />} hasBareIcon />
       <ResultList search={search} numColumns={COLUMN_COUNT} ItemSeparatorComponent={null} renderItem={renderCard} />
       {search.refineTab && <RefineSheet search={search} />}
     </Screen>
@@ -42,7 +42,6 @@ export function RecipeListScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  refineButton: { marginRight: -spacing.sm },
   leftCard: { marginRight: spacing.md / 2, paddingBottom: spacing.gutter },
   rightCard: { marginLeft: spacing.md / 2, paddingBottom: spacing.gutter },
 })

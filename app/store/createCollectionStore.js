@@ -10,7 +10,7 @@ import { createDeviceQuery } from './deviceQuery'
 export function createCollectionStore({ storage, queryClient }) {
   // The last text of each collection with its parsed value, so that unchanged text is not parsed again.
   const snapshots = new Map()
-  let hasResetData = false
+  const resetCollectionNames = []
   let queueTail = Promise.resolve()
 
   function enqueueOperation(operation) {
@@ -22,7 +22,7 @@ export function createCollectionStore({ storage, queryClient }) {
   async function resetUnparsableCollection(collection, text) {
     await storage.setItem(`${getStorageKey(collection)}:unparsable:${Date.now()}`, text)
     await storage.removeItem(getStorageKey(collection))
-    hasResetData = true
+    resetCollectionNames.push(collection.name)
     return collection.defaultValue
   }
 
@@ -80,7 +80,7 @@ export function createCollectionStore({ storage, queryClient }) {
     /** Removes the keys of collections, with any unparsable text that was set aside. */
     erase: collections => enqueueOperation(() => eraseCollections(collections)),
 
-    /** @returns {boolean} Whether a collection was reset since launch because its text was unparsable. */
-    hasResetUnparsableData: () => hasResetData,
+    /** @returns {string[]} The collections that were reset since launch because their text was unparsable. */
+    getResetCollectionNames: () => resetCollectionNames,
   }
 }

@@ -66,13 +66,13 @@ describe('launch', () => {
     expect(await screen.findByText(/^Couldn’t check for new recipes/)).toBeOnTheScreen()
   })
 
-  test('says when a damaged list was reset', async () => {
+  test('names a damaged list that was reset', async () => {
     const services = createTestServices()
     services.adapters.storage.rows.set('collection:pantry', 'unparsable')
 
     await renderApp('Home', { services })
 
-    expect(screen.getByRole('alert', { name: /was damaged/ })).toBeOnTheScreen()
+    expect(screen.getByRole('alert', { name: 'We couldn’t restore your pantry.' })).toBeOnTheScreen()
   })
 
   test('recovers from a failed read on retry', async () => {

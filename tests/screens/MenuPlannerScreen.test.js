@@ -62,7 +62,7 @@ test("warns of an unknown negation in the picker's search", async () => {
 
   await enterText('Search recipes', 'satay without xyzzy')
 
-  expect(screen.getByText(/^We don’t know “xyzzy”/)).toBeOnTheScreen()
+  expect(screen.getByText(/^We couldn’t filter out “xyzzy”/)).toBeOnTheScreen()
 })
 
 test('opens a recipe at the planned servings', async () => {

@@ -112,7 +112,7 @@ describe('Search', () => {
 
     await submitQuery('no kiwi')
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/We don’t know “kiwi”/)
+    expect(screen.getByRole('alert')).toHaveTextContent(/We couldn’t filter out “kiwi”/)
   })
 
   test('repeats a recent search after a restart', async () => {

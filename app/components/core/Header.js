@@ -23,8 +23,12 @@ export function HeaderSurface({ children }) {
   return <View style={[styles.surface, { paddingTop: insets.top + spacing.sm }]}>{children}</View>
 }
 
-/** @param {{ title: string, exit?: 'back' | 'close' | 'none', actions?: React.ReactNode }} props A tab has no exit. */
-export function Header({ title, titleColor, exit = 'back', actions, children }) {
+/**
+ * @param {object} props
+ * @param {'back' | 'close' | 'none'} [props.exit] A tab has none.
+ * @param {boolean} [props.hasBareIcon] actions end with an icon without a background, which is aligned to the gutter.
+ */
+export function Header({ title, titleColor, exit = 'back', actions, hasBareIcon = false, children }) {
   const hasExit = exit !== 'none'
 
   return (
@@ -41,7 +45,7 @@ export function Header({ title, titleColor, exit = 'back', actions, children }) 
         >
           {title}
         </Text>
-        {actions}
+        {actions && <View style={[styles.actions, hasBareIcon && styles.bareIcon]}>{actions}</View>}
       </View>
       {children && <View style={styles.controls}>{children}</View>}
     </HeaderSurface>
@@ -49,9 +53,17 @@ export function Header({ title, titleColor, exit = 'back', actions, children }) 
 }
 
 const styles = StyleSheet.create({
-  surface: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm, backgroundColor: colors.surface },
+  surface: {
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: sizes.touchTarget },
   exitButton: { marginLeft: -spacing.md, marginRight: -spacing.sm },
   title: { flex: 1, paddingVertical: spacing.xs },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  bareIcon: { marginRight: -spacing.md },
   controls: { gap: spacing.sm, paddingVertical: spacing.xs },
 })

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native'
+import * as colors from '../../style/colors'
 import * as radii from '../../style/radii'
 import * as spacing from '../../style/spacing'
 import { TONES } from '../../style/tones'
@@ -21,7 +22,7 @@ export function Notice({ tone = 'neutral', icon = 'alert-circle-outline', action
       <Text variant='caption' color={color} role={isAlert ? 'alert' : undefined} style={styles.message}>
         {children}
       </Text>
-      {action && <TextButton color={color} {...action} />}
+      {action && <TextButton color={tone === 'neutral' ? colors.accentStrong : color} {...action} />}
     </View>
   )
 }

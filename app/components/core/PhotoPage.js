@@ -47,7 +47,7 @@ export function PhotoPage({ title, photo, action, children }) {
     <>
       {isPastPhoto ? (
         <View style={styles.header}>
-          <Header title={title} actions={action} />
+          <Header title={title} actions={action} hasBareIcon />
         </View>
       ) : (
         <FloatingButtons action={action} />

@@ -6,8 +6,21 @@ import { Icon } from './Icon'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
-/** A row of a RowGroup. It ends with its children or, when it has onPress and no children, with a chevron. */
-export function Row({ icon, label, description, value, isDestructive, children, ...touchableProps }) {
+/**
+ * A row of a RowGroup. It ends with its children or, when it has onPress and no children, with a chevron.
+ *
+ * @param {{ hasChevron?: boolean }} props Pass false for a row that acts at once instead of opening something.
+ */
+export function Row({
+  icon,
+  label,
+  description,
+  value,
+  isDestructive,
+  hasChevron = !isDestructive,
+  children,
+  ...touchableProps
+}) {
   const isButton = Boolean(touchableProps.onPress)
   const Container = isButton ? Touchable : View
 
@@ -28,7 +41,7 @@ export function Row({ icon, label, description, value, isDestructive, children, 
         </Text>
       )}
       {children}
-      {isButton && !children && !isDestructive && <Icon name='chevron-right' size={22} color={colors.textSecondary} />}
+      {isButton && !children && hasChevron && <Icon name='chevron-right' size={22} color={colors.textSecondary} />}
     </Container>
   )
 }

@@ -8,5 +8,5 @@ export function SectionLink(buttonProps) {
 }
 
 const styles = StyleSheet.create({
-  link: { marginVertical: -spacing.md },
+  link: { alignItems: 'flex-end', marginVertical: -spacing.md },
 })

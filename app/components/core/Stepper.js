@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { useServices } from '../../context/ServicesContext'
 import * as colors from '../../style/colors'
 import * as radii from '../../style/radii'
+import * as spacing from '../../style/spacing'
 import { IconButton } from './IconButton'
 import { Text } from './Text'
 
@@ -39,5 +40,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.container,
     backgroundColor: colors.surfaceElevated,
   },
-  value: { flexGrow: 1, minWidth: 40 },
+  value: { flexGrow: 1, minWidth: 48, marginHorizontal: -spacing.sm },
 })

@@ -47,7 +47,7 @@ export function TextField({
         {icon && <Icon name={icon} size={22} color={colors.textSecondary} />}
         <Input
           aria-label={label}
-          placeholderTextColor={colors.textSecondary}
+          placeholderTextColor={isInvalid ? colors.error : colors.textSecondary}
           selectionColor={colors.accent}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
           onFocus={handleFocus}
@@ -73,8 +73,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surfaceElevated,
   },
-  focusedBox: { borderColor: colors.accentStrong },
-  invalidBox: { borderColor: colors.error },
+  focusedBox: { borderColor: colors.textPrimary },
+  invalidBox: { borderColor: colors.error, backgroundColor: colors.errorTint },
   input: {
     flex: 1,
     minWidth: 0,

@@ -63,7 +63,8 @@ function ExclusionSections() {
         ))}
         {exclusions.length === 0 && (
           <Notice icon='eye-off-outline'>
-            Nothing yet. What you exclude stays out of every list, along with anything made from it.
+            Nothing yet. What you exclude, and anything made from it, is hidden when you browse or search. Bookmarks and
+            planned meals stay, with a warning.
           </Notice>
         )}
       </LabeledSection>

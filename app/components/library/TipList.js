@@ -9,14 +9,25 @@ import { ScrollContent } from '../core/ScrollContent'
 import { Text } from '../core/Text'
 import { HealthDisclaimer } from './HealthDisclaimer'
 
-function TipCard({ tip, icon, tone }) {
+function TipCard({ tip }) {
+  return (
+    <Card style={styles.card}>
+      <Text variant='heading' role='heading'>
+        {tip.title}
+      </Text>
+      <Text>{tip.body}</Text>
+    </Card>
+  )
+}
+
+function FeaturedTip({ tip, icon, tone }) {
   const { color, backgroundColor } = TONES[tone]
 
   return (
     <Card style={[styles.card, { backgroundColor }]}>
       <View style={styles.titleRow}>
-        <IconDisc name={icon} size={20} diameter={36} color={color} backgroundColor={colors.surfaceElevated} />
-        <Text variant='heading' role='heading' style={styles.title}>
+        <IconDisc name={icon} size={28} diameter={52} color={color} backgroundColor={colors.surfaceElevated} />
+        <Text variant='title' role='heading' style={styles.title}>
           {tip.title}
         </Text>
       </View>
@@ -26,12 +37,13 @@ function TipCard({ tip, icon, tone }) {
 }
 
 export function TipList({ area, icon, tone }) {
-  const tips = useCatalog().tips.filter(tip => tip.area === area)
+  const [firstTip, ...otherTips] = useCatalog().tips.filter(tip => tip.area === area)
 
   return (
     <ScrollContent contentStyle={styles.list}>
-      {tips.map(tip => (
-        <TipCard key={tip.id} tip={tip} icon={icon} tone={tone} />
+      {firstTip && <FeaturedTip tip={firstTip} icon={icon} tone={tone} />}
+      {otherTips.map(tip => (
+        <TipCard key={tip.id} tip={tip} />
       ))}
       <HealthDisclaimer />
     </ScrollContent>

@@ -17,13 +17,15 @@ function IngredientRow({ amount, name, note, onPress }) {
 
   return (
     <Container style={styles.row} onPress={onPress}>
-      <Text isBold style={styles.amount}>
-        {amount}
-      </Text>
-      <Text style={styles.name}>
-        {name}
-        {Boolean(note) && <Span color={colors.textSecondary}>, {note}</Span>}
-      </Text>
+      <View style={styles.text}>
+        <Text isBold style={styles.amount}>
+          {amount}
+        </Text>
+        <Text style={styles.name}>
+          {name}
+          {Boolean(note) && <Span color={colors.textSecondary}>, {note}</Span>}
+        </Text>
+      </View>
       {onPress && <Icon name='chevron-right' size={22} color={colors.textSecondary} />}
     </Container>
   )
@@ -55,8 +57,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
+  text: { flex: 1, flexDirection: 'row', gap: spacing.sm },
   amount: { minWidth: 74 },
   name: { flex: 1 },
 })

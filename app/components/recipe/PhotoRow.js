@@ -5,7 +5,7 @@ import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
 import { CatalogPhoto } from './CatalogPhoto'
 
-/** A list row with the photo of a catalog item at its side. accessory is a button after the row. */
+/** A list row with the photo of a catalog item at its side. accessory is an IconButton after the row. */
 export function PhotoRow({ item, title, accessory, children, ...touchableProps }) {
   return (
     <View style={styles.row}>
@@ -18,7 +18,7 @@ export function PhotoRow({ item, title, accessory, children, ...touchableProps }
           {children}
         </View>
       </Touchable>
-      {accessory}
+      {accessory && <View style={styles.accessory}>{accessory}</View>}
     </View>
   )
 }
@@ -27,5 +27,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   photo: { width: '36%', maxWidth: 112, height: 84, borderRadius: radii.container },
+  accessory: { marginRight: -spacing.md },
   text: { flex: 1, gap: 2 },
 })

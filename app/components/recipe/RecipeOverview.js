@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native'
-import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { getTagNames, hasNutrition } from '../../domain/recipeLabels'
 import { formatMinutes } from '../../domain/text'
@@ -12,8 +11,8 @@ import { ExclusionBanner } from '../exclusions/ExclusionBanner'
 import { Cookware } from './Cookware'
 import { NutritionCard } from './NutritionCard'
 
-/** @param {{ byline?: React.ReactNode }} props byline replaces the author row of a community recipe. */
-export const RecipeOverview = memo(function RecipeOverview({ recipe, byline }) {
+/** @param {{ byline?: React.ReactNode, actions?: React.ReactNode }} props byline replaces the author row. */
+export function RecipeOverview({ recipe, byline, actions }) {
   const navigation = useNavigation()
   const catalog = useCatalog()
   const appliances = recipe.applianceIds.flatMap(applianceId => catalog.appliancesById.get(applianceId) ?? [])
@@ -40,6 +39,7 @@ export const RecipeOverview = memo(function RecipeOverview({ recipe, byline }) {
           />
         ))}
       </ChipGroup>
+      {actions}
       {hasNutrition(recipe) && (
         <NutritionCard
           nutrition={recipe.nutritionPerServing}
@@ -51,7 +51,7 @@ export const RecipeOverview = memo(function RecipeOverview({ recipe, byline }) {
       {recipe.cookware.length > 0 && <Cookware cookware={recipe.cookware} appliance={appliances[0]} />}
     </View>
   )
-})
+}
 
 const styles = StyleSheet.create({
   overview: { gap: spacing.gutter },

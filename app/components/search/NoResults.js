@@ -36,7 +36,7 @@ function RelaxationList({ icon, title, relaxations, onSubmit }) {
             {title}
           </Text>
           <Text variant='caption' color={colors.textSecondary}>
-            One change brings recipes back.
+            Try one of these.
           </Text>
         </View>
       </View>
@@ -46,6 +46,7 @@ function RelaxationList({ icon, title, relaxations, onSubmit }) {
             key={index}
             icon={removedExclusion ? 'eye-outline' : 'tune-variant'}
             label={label}
+            hasChevron={false}
             description={formatCount(recipeCount, 'recipe')}
             onPress={() => (removedExclusion ? removeExclusionWithUndo(removedExclusion) : onSubmit(changes))}
           />

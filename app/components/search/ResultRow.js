@@ -22,7 +22,7 @@ export function ResultRow({ recipe, result, onPress }) {
       <Text variant='caption' color={colors.textSecondary}>
         {formatRecipeSummary(recipe)}
       </Text>
-      <Text variant='caption' color={colors.accentStrong} numberOfLines={2}>
+      <Text variant='caption' numberOfLines={2}>
         {matchDescription}
       </Text>
     </RecipeRow>

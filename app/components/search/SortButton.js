@@ -14,7 +14,7 @@ import { Touchable } from '../core/Touchable'
 const SORT_OPTIONS = {
   bestMatch: { label: 'Best match', icon: 'star-outline' },
   quickest: { label: 'Quickest first', icon: 'clock-outline' },
-  fewestKcal: { label: 'Fewest kcal', icon: 'feather' },
+  fewestKcal: { label: 'Fewest calories', icon: 'feather' },
   mostProtein: { label: 'Most protein', icon: 'arm-flex-outline' },
 }
 const SORT_OPTIONS_WITHOUT_TERMS = {
@@ -48,10 +48,10 @@ export function SortButton({ recipeCount, sortOrder, hasTerms, onChange }) {
           {countLabel}
         </Text>
         <View style={styles.order}>
-          <Text variant='caption' color={colors.textSecondary}>
+          <Text variant='caption' isBold color={colors.accentStrong}>
             {orderLabel}
           </Text>
-          <Icon name='chevron-down' size={18} color={colors.textSecondary} />
+          <Icon name='chevron-down' size={18} color={colors.accentStrong} />
         </View>
       </Touchable>
       {isSheetOpen && (

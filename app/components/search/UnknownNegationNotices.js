@@ -4,7 +4,7 @@ import { Notice } from '../core/Notice'
 export function UnknownNegationNotices({ unknownNegations, style }) {
   return unknownNegations.map(text => (
     <Notice key={text} tone='warning' icon='alert-outline' style={style}>
-      We don’t know “{text}”, so no recipe was left out for it. Try the name of an ingredient.
+      We couldn’t filter out “{text}”. Try an ingredient, like tomatoes.
     </Notice>
   ))
 }

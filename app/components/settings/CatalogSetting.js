@@ -21,6 +21,7 @@ export function CatalogSetting() {
           icon='refresh'
           label='Check for update'
           value={isChecking ? 'Checking…' : ''}
+          hasChevron={false}
           disabled={isChecking}
           onPress={() => checkForUpdate()}
         />
