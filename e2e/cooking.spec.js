@@ -33,7 +33,7 @@ test('a restart keeps the timer and offers the same step', async ({ page }) => {
   await expect(page.getByText('Step 2 of 5 · 6 servings')).toBeVisible()
 })
 
-test('on a small phone, a step scrolls to its timers by itself', async ({ page }) => {
+test('on a small phone, a step shows its timers without scrolling', async ({ page }) => {
   await page.setViewportSize(SMALL_VIEWPORT)
   await configureStandIns(page, { msPerCharacter: 5 })
 
@@ -42,31 +42,37 @@ test('on a small phone, a step scrolls to its timers by itself', async ({ page }
   await expect(page.getByRole('button', { name: 'Start 2 minutes boil timer' })).toBeInViewport({ ratio: 1 })
 })
 
-test('on a small phone, timers started by voice stay in view', async ({ page }) => {
+test('on a small phone, the step and the timers started by voice stay in view', async ({ page }) => {
   await page.setViewportSize(SMALL_VIEWPORT)
   await configureStandIns(page, { msPerCharacter: 5 })
   await continueCooking(page, { stepIndex: 3 }, { settings: buildSettings({ voiceCommands: true }) })
   await sayPhrase(page, 'start timer')
-  await page.getByRole('timer', { name: /^Stir-fry/ }).waitFor()
+  await page.getByRole('button', { name: 'Start 30 seconds stir-fry timer' }).waitFor({ state: 'detached' })
 
   await sayPhrase(page, 'start timer')
 
-  await expect(page.getByRole('timer', { name: /^Boil/ })).toBeInViewport({ ratio: 1 })
+  await expect(page.getByRole('button', { name: /^Timers\. Boil/ })).toBeInViewport({ ratio: 1 })
+  await expect(page.getByText(/^Turn the heat to medium/).last()).toBeInViewport({ ratio: 1 })
+  await expect(page.getByText(/^Pour in the soy sauce mixture/)).toBeInViewport({ ratio: 1 })
 })
 
-test('a 1,000-character step at 200% text size scrolls while the controls stay put', async ({ page }) => {
+test('a 1,000-character step at 200% text size scrolls while its timer and the controls stay in view', async ({
+  page,
+}) => {
   const recipe = buildCommunityRecipe({ steps: ['Rest for 5 minutes.'.padEnd(1000, ' Stir the pot.')] })
   await page.setViewportSize(SMALL_VIEWPORT)
   await configureStandIns(page, { msPerCharacter: 10_000 })
   await continueCooking(page, { recipeId: recipe.id, stepIndex: 0 }, { recipeCopies: [recipe] })
   const timerButton = page.getByRole('button', { name: 'Start 5 minutes rest timer' })
+  const lastSentence = page.getByText('Stir the pot.').last()
 
   // A browser has no system text size, so the step is enlarged directly.
   await page.getByText('Rest for 5 minutes. Stir').evaluate(element => (element.style.zoom = 2))
-  await expect(timerButton).not.toBeInViewport()
-  await timerButton.scrollIntoViewIfNeeded()
+  await expect(lastSentence).not.toBeInViewport()
+  await lastSentence.scrollIntoViewIfNeeded()
 
-  await expect(timerButton).toBeInViewport()
+  await expect(lastSentence).toBeInViewport()
+  await expect(timerButton).toBeInViewport({ ratio: 1 })
   await expect(page.getByRole('button', { name: 'Leave cooking' })).toBeInViewport({ ratio: 1 })
   await expect(page.getByRole('button', { name: 'Finish' })).toBeInViewport({ ratio: 1 })
 })

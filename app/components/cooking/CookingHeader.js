@@ -15,7 +15,7 @@ export function CookingHeader({ title, onClose, onShowOptions }) {
         role='heading'
         isCentered
         color={colors.darkTextPrimary}
-        numberOfLines={2}
+        numberOfLines={1}
         maxFontSizeMultiplier={1.2}
         style={styles.title}
       >

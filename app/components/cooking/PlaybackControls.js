@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { isOnLastStep } from '../../domain/cooking/playback'
+import { useIsShortWindow } from '../../hooks/useIsShortWindow'
 import * as colors from '../../style/colors'
 import * as radii from '../../style/radii'
 import * as spacing from '../../style/spacing'
@@ -8,11 +9,16 @@ import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
 
 function ControlButton({ icon, label, isPrimary, ...touchableProps }) {
+  const isShortWindow = useIsShortWindow()
   const color = isPrimary ? colors.darkBackground : colors.darkTextPrimary
 
   return (
-    <Touchable aria-label={label} style={[styles.button, isPrimary && styles.primaryButton]} {...touchableProps}>
-      <Icon name={icon} size={36} color={color} />
+    <Touchable
+      aria-label={label}
+      style={[styles.button, isShortWindow && styles.compactButton, isPrimary && styles.primaryButton]}
+      {...touchableProps}
+    >
+      <Icon name={icon} size={isShortWindow ? 28 : 36} color={color} />
       <Text
         variant='caption'
         isBold={isPrimary}
@@ -31,7 +37,7 @@ export function PlaybackControls({ playback, onControl, onClose }) {
   if (playback.phase === 'finished') {
     return (
       <View style={styles.controls}>
-        <ControlButton icon='skip-previous' label='Last step' onPress={() => onControl('back')} />
+        <ControlButton icon='skip-previous' label='Previous' onPress={() => onControl('back')} />
         <ControlButton icon='silverware-fork-knife' label='Done' isPrimary onPress={onClose} />
       </View>
     )
@@ -70,5 +76,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.container,
     backgroundColor: colors.darkSurface,
   },
+  compactButton: { gap: 0, minHeight: 64 },
   primaryButton: { backgroundColor: colors.darkAccent },
 })

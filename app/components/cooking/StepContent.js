@@ -3,32 +3,35 @@ import { useEffect, useRef, useState } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { bindNumbersToUnits } from '../../domain/quantity/numbers'
+import { useIsShortWindow } from '../../hooks/useIsShortWindow'
 import * as colors from '../../style/colors'
 import * as spacing from '../../style/spacing'
 import { Span, Text } from '../core/Text'
 
 const LONG_TEXT_LENGTH = 130
-const SHORT_WINDOW_HEIGHT = 700
+const SHORT_WINDOW_LONG_TEXT_LENGTH = 80
 // Spans have no layout, so a sentence's position is estimated from its character offset. This margin covers the error.
 const SCROLL_MARGIN = 56
 const FADE_COLORS = [`${colors.darkBackground}00`, colors.darkBackground]
 
 /** A long step and a short window each take the text down one size, which leaves room for ingredients and timers. */
-function getTextStyle(textLength, windowHeight) {
-  const sizeIndex = Number(textLength > LONG_TEXT_LENGTH) + Number(windowHeight < SHORT_WINDOW_HEIGHT)
-  return [null, styles.mediumText, styles.smallText][sizeIndex]
+function getTextStyle(textLength, isShortWindow) {
+  if (isShortWindow) {
+    return textLength > SHORT_WINDOW_LONG_TEXT_LENGTH ? styles.smallText : styles.mediumText
+  }
+  return textLength > LONG_TEXT_LENGTH ? styles.mediumText : null
 }
 
 /**
- * A step's text between notice and children. It scrolls by itself: to the active sentence, then to the end once isRead.
+ * A step's text between notice and children. If they overflow, it scrolls to the active sentence.
  *
- * @param {{ sentences: string[], activeSentenceIndex: number | null, isRead: boolean }} props
+ * @param {{ sentences: string[], activeSentenceIndex: number | null }} props
  */
-export function StepContent({ sentences, activeSentenceIndex, isRead, notice, children }) {
+export function StepContent({ sentences, activeSentenceIndex, notice, children }) {
   const scrollRef = useRef(null)
   const [textLayout, setTextLayout] = useState({ y: 0, height: 0 })
-  const [contentHeight, setContentHeight] = useState(0)
-  const { height: windowHeight, fontScale } = useWindowDimensions()
+  const { fontScale } = useWindowDimensions()
+  const isShortWindow = useIsShortWindow()
   const animated = !useReducedMotion()
 
   const hasActiveSentence = activeSentenceIndex !== null
@@ -39,24 +42,16 @@ export function StepContent({ sentences, activeSentenceIndex, isRead, notice, ch
   useEffect(() => {
     if (hasActiveSentence) {
       scrollRef.current.scrollTo({ y: sentenceY, animated })
-    } else if (isRead) {
-      // Also when contentHeight changes, because a timer is taller than the button that it replaces.
-      scrollRef.current.scrollToEnd({ animated })
     }
-  }, [hasActiveSentence, sentenceY, isRead, contentHeight, animated])
+  }, [hasActiveSentence, sentenceY, animated])
 
   return (
     <View style={styles.container}>
-      <ScrollView
-        ref={scrollRef}
-        indicatorStyle='white'
-        contentContainerStyle={styles.content}
-        onContentSizeChange={(width, height) => setContentHeight(height)}
-      >
+      <ScrollView ref={scrollRef} indicatorStyle='white' contentContainerStyle={styles.content}>
         {notice}
         <Text
           variant='step'
-          style={getTextStyle(textLength, windowHeight)}
+          style={getTextStyle(textLength, isShortWindow)}
           onLayout={event => setTextLayout(event.nativeEvent.layout)}
         >
           {sentences.map((sentence, sentenceIndex) => {
@@ -77,10 +72,10 @@ export function StepContent({ sentences, activeSentenceIndex, isRead, notice, ch
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
+  container: { flexShrink: 1 },
   content: { gap: spacing.gutter, padding: spacing.gutter, paddingTop: spacing.sm },
   mediumText: { fontSize: 25, lineHeight: 33 },
-  smallText: { fontSize: 21, lineHeight: 28 },
+  smallText: { fontSize: 20, lineHeight: 26 },
   fade: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   topFade: { top: 0, height: spacing.sm },
   bottomFade: { bottom: 0, height: spacing.gutter },

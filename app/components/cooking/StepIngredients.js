@@ -2,18 +2,25 @@ import { StyleSheet, View } from 'react-native'
 import * as colors from '../../style/colors'
 import * as radii from '../../style/radii'
 import * as spacing from '../../style/spacing'
+import { Carousel } from '../core/Carousel'
 import { ChipGroup } from '../core/Chip'
 import { Span, Text } from '../core/Text'
 
-export function StepIngredients({ ingredients }) {
+/** With isCompact the chips are smaller and scroll in one row. */
+export function StepIngredients({ ingredients, isCompact = false }) {
+  const Container = isCompact ? Carousel : ChipGroup
+
   if (ingredients.length === 0) {
     return null
   }
   return (
-    <ChipGroup>
+    <Container>
       {ingredients.map(({ rowIndex, amount, name }) => (
-        <View key={rowIndex} style={styles.chip}>
-          <Text variant='reading' color={amount ? colors.darkTextPrimary : colors.darkTextSecondary}>
+        <View key={rowIndex} style={[styles.chip, isCompact && styles.compactChip]}>
+          <Text
+            variant={isCompact ? 'body' : 'reading'}
+            color={amount ? colors.darkTextPrimary : colors.darkTextSecondary}
+          >
             {Boolean(amount) && (
               <Span isBold color={colors.darkAccent}>
                 {amount}{' '}
@@ -23,7 +30,7 @@ export function StepIngredients({ ingredients }) {
           </Text>
         </View>
       ))}
-    </ChipGroup>
+    </Container>
   )
 }
 
@@ -35,4 +42,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.darkSurface,
   },
+  compactChip: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
 })

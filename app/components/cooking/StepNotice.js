@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 import * as colors from '../../style/colors'
 import * as spacing from '../../style/spacing'
-import { Notice } from '../core/Notice'
+import { Card } from '../core/Card'
+import { Icon } from '../core/Icon'
 import { Text } from '../core/Text'
 import { TextButton } from '../core/TextButton'
 
@@ -10,9 +11,13 @@ export const SPEECH_FAILURE_TEXT = 'Your phone can’t read aloud. Check its spe
 export function StepNotice({ hasSpeechFailed, isResumed, onControl }) {
   if (hasSpeechFailed) {
     return (
-      <Notice tone='warning' icon='volume-off' action={{ label: 'Try again', onPress: () => onControl('repeat') }}>
-        {SPEECH_FAILURE_TEXT}
-      </Notice>
+      <Card style={styles.failureCard}>
+        <Icon name='volume-off' size={20} color={colors.darkTextSecondary} />
+        <Text variant='caption' role='alert' color={colors.darkTextSecondary} style={styles.failureText}>
+          {SPEECH_FAILURE_TEXT}
+        </Text>
+        <TextButton label='Try again' color={colors.darkAccent} onPress={() => onControl('repeat')} />
+      </Card>
     )
   }
   if (isResumed) {
@@ -29,6 +34,14 @@ export function StepNotice({ hasSpeechFailed, isResumed, onControl }) {
 }
 
 const styles = StyleSheet.create({
+  failureCard: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    backgroundColor: colors.darkSurface,
+  },
+  failureText: { flex: 1, paddingVertical: spacing.sm },
   resumedRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

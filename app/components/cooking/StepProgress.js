@@ -5,9 +5,32 @@ import * as radii from '../../style/radii'
 import * as sizes from '../../style/sizes'
 import * as spacing from '../../style/spacing'
 import { Icon } from '../core/Icon'
+import { ProgressBar } from '../core/ProgressBar'
 import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
 import { TimerSummary } from '../timers/TimerSummary'
+
+const MAX_SEGMENT_COUNT = 12
+
+function StepBar({ stepIndex, stepCount }) {
+  if (stepCount > MAX_SEGMENT_COUNT) {
+    return (
+      <ProgressBar
+        label='Steps'
+        progress={(stepIndex + 1) / stepCount}
+        completeColor={colors.accent}
+        style={styles.track}
+      />
+    )
+  }
+  return (
+    <View style={styles.segments}>
+      {Array.from({ length: stepCount }, (_, segmentIndex) => (
+        <View key={segmentIndex} style={[styles.segment, segmentIndex <= stepIndex && styles.reachedSegment]} />
+      ))}
+    </View>
+  )
+}
 
 /** The step number, the running timers and a button that opens the ingredient checklist. */
 export function StepProgress({ stepIndex, stepCount, isFinished, onShowIngredients }) {
@@ -16,11 +39,7 @@ export function StepProgress({ stepIndex, stepCount, isFinished, onShowIngredien
 
   return (
     <View style={styles.container}>
-      <View style={styles.segments}>
-        {Array.from({ length: stepCount }, (_, segmentIndex) => (
-          <View key={segmentIndex} style={[styles.segment, segmentIndex <= stepIndex && styles.reachedSegment]} />
-        ))}
-      </View>
+      <StepBar stepIndex={stepIndex} stepCount={stepCount} />
       <View style={styles.row}>
         <Text variant='label' role='heading' color={colors.darkAccent} maxFontSizeMultiplier={1.3}>
           {isFinished ? 'All done' : `Step ${stepIndex + 1} of ${stepCount}`}
@@ -41,6 +60,7 @@ export function StepProgress({ stepIndex, stepCount, isFinished, onShowIngredien
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  track: { backgroundColor: colors.darkBorder },
   segments: { flexDirection: 'row', gap: 3 },
   segment: { flex: 1, height: 5, borderRadius: radii.round, backgroundColor: colors.darkBorder },
   reachedSegment: { backgroundColor: colors.accent },

@@ -1,14 +1,15 @@
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { PRIMARY_PHRASES } from '../../domain/cooking/voiceCommands'
 import { useVoiceSetting } from '../../hooks/cooking/useVoiceSetting'
 import * as spacing from '../../style/spacing'
 import { ChipGroup } from '../core/Chip'
 import { Row } from '../core/Row'
 import { RowGroup } from '../core/RowGroup'
+import { LabeledSection } from '../core/Section'
 import { SwitchRow } from '../core/SwitchRow'
 import { Tag } from '../core/Tag'
 
-const DEFAULT_DESCRIPTION = 'Listens between readings. Your voice stays on this phone.'
+const DEFAULT_DESCRIPTION = 'Listens after each step is read. Your voice stays on this phone.'
 const DESCRIPTION_BY_STATUS = {
   permissionDenied: 'Braise isn’t allowed to use the microphone.',
   modelMissing: 'Your phone needs its English (US) speech pack to listen offline.',
@@ -31,13 +32,19 @@ export function VoiceCommandsSetting() {
         onChange={setEnabled}
       />
       {status === 'permissionDenied' && <Row icon='cog-outline' label='Open phone settings' onPress={openSettings} />}
-      {status === 'modelMissing' && <Row icon='download' label='Download speech pack' onPress={downloadModel} />}
+      {status === 'modelMissing' && (
+        <Row icon='download' label='Download speech pack' hasChevron={false} onPress={downloadModel} />
+      )}
       {isEnabled && (
-        <ChipGroup style={styles.phrases}>
-          {PRIMARY_PHRASES.map(phrase => (
-            <Tag key={phrase} label={phrase} tone='elevated' />
-          ))}
-        </ChipGroup>
+        <View style={styles.phrases}>
+          <LabeledSection label='You can say'>
+            <ChipGroup>
+              {PRIMARY_PHRASES.map(phrase => (
+                <Tag key={phrase} label={phrase} tone='elevated' />
+              ))}
+            </ChipGroup>
+          </LabeledSection>
+        </View>
       )}
     </RowGroup>
   )

@@ -13,6 +13,8 @@ import { ClockText } from './ClockText'
 
 // At a font scale of 1. With less room than this for the text, the buttons wrap below it.
 const MIN_TEXT_WIDTH = 96
+// The width of three buttons, so that an expired timer, which has two, keeps the same layout.
+const MIN_BUTTONS_WIDTH = 172
 
 const LIGHT_PALETTE = {
   card: colors.surface,
@@ -43,7 +45,7 @@ function TimerButtons({ timer, name, status, palette }) {
   return (
     <View style={styles.buttons}>
       <TextButton
-        label='+1:00'
+        label='+1 min'
         aria-label={`Add a minute to ${name} timer`}
         color={palette.text}
         style={[styles.extendButton, { backgroundColor: palette.button }]}
@@ -99,13 +101,14 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    rowGap: spacing.sm,
+    gap: spacing.sm,
     alignItems: 'center',
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  // Takes nearly all of the spare width while it shares a line with the buttons.
+  text: { flexGrow: 100, flexShrink: 1 },
   clock: { fontSize: 26, lineHeight: 32 },
-  buttons: { flexDirection: 'row', gap: spacing.xs },
-  extendButton: { paddingHorizontal: spacing.xs, borderRadius: radii.round },
+  buttons: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm, minWidth: MIN_BUTTONS_WIDTH },
+  extendButton: { flexGrow: 1, paddingHorizontal: spacing.md, borderRadius: radii.round },
 })

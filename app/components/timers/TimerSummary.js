@@ -6,6 +6,7 @@ import * as colors from '../../style/colors'
 import * as radii from '../../style/radii'
 import * as sizes from '../../style/sizes'
 import * as spacing from '../../style/spacing'
+import { Badge } from '../core/Badge'
 import { Icon } from '../core/Icon'
 import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
@@ -18,19 +19,28 @@ const APPEARANCE_BY_STATUS = {
   expired: { icon: 'bell-ring', fill: colors.darkAccent, text: colors.darkBackground, accent: colors.darkBackground },
 }
 
+/** @returns {string} The text that follows the clock. */
+function formatCaption({ status, name, recipeName, isCompact }) {
+  if (status === 'expired') {
+    return isCompact ? '' : `· ${recipeName}`
+  }
+  return isCompact ? name : `${name} · ${recipeName}`
+}
+
 /** Shows the timer that ends first, and opens all of them. timers must not be empty. */
-export function TimerSummary({ timers, isCompact = false }) {
+export function TimerSummary({ timers, isCompact = false, style }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const [firstTimer, ...otherTimers] = sortTimers(timers)
   const { status, name, clockText, description } = useTimerDisplay(firstTimer)
   const { icon, fill, text, accent } = APPEARANCE_BY_STATUS[status]
+  const hasOtherTimers = otherTimers.length > 0
 
   return (
     <>
       <Touchable
         aria-label={`Timers. ${description}`}
         hitSlop={spacing.xs}
-        style={[styles.summary, isCompact && styles.compact, { backgroundColor: fill }]}
+        style={[styles.summary, isCompact && styles.compact, { backgroundColor: fill }, style]}
         onPress={() => setIsSheetOpen(true)}
       >
         <Icon name={icon} size={isCompact ? 17 : 22} color={accent} />
@@ -38,11 +48,12 @@ export function TimerSummary({ timers, isCompact = false }) {
           {clockText}
         </ClockText>
         <Text variant='caption' color={text} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
-          {isCompact ? name : `${name} · ${firstTimer.recipeName}`}
+          {formatCaption({ status, name, recipeName: firstTimer.recipeName, isCompact })}
         </Text>
-        {otherTimers.length > 0 && (
+        {hasOtherTimers && isCompact && <Badge value={timers.length} />}
+        {hasOtherTimers && !isCompact && (
           <ClockText variant='caption' color={accent}>
-            +{otherTimers.length}
+            {otherTimers.length} more
           </ClockText>
         )}
       </Touchable>
@@ -55,14 +66,13 @@ const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     borderRadius: radii.container,
   },
   compact: {
     flexShrink: 1,
-    gap: spacing.xs,
     minHeight: sizes.touchTarget - 2 * spacing.xs,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.control,

@@ -11,7 +11,7 @@ export function useTimerDisplay(timer) {
   return {
     status,
     name: formatTimerName(timer),
-    clockText: status === 'expired' ? 'Done' : formatClock(remainingSec),
+    clockText: status === 'expired' ? 'Time’s up' : formatClock(remainingSec),
     description: describeTimer(timer, remainingSec),
   }
 }

@@ -131,7 +131,7 @@ test('notices a permission that was granted in the phone settings', async () => 
   adapters.speechRecognition.status = 'ready'
   await setAppActive(adapters, true)
 
-  expect(screen.getByText(/Listens between readings/)).toBeOnTheScreen()
+  expect(screen.getByText(/Listens after each step is read/)).toBeOnTheScreen()
 })
 
 test.each([
