@@ -15,6 +15,17 @@ import { MONDAY_NOON, openPlanner, WEEK_PLAN } from './support/planning'
 
 test.beforeEach(({ page }) => setAirplaneMode(page, true))
 
+test('on a small phone, three days fit and the week can be added to the shopping list', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 })
+  await openPlanner(page, { menuPlan: WEEK_PLAN })
+  await expect(page.getByRole('button', { name: 'Add Wednesday breakfast' })).toBeInViewport({ ratio: 1 })
+
+  await pressButton(page, 'Add week to shopping list')
+  await pressButton(page, 'View')
+
+  await expect(page.getByRole('checkbox').first()).toBeVisible()
+})
+
 test('"Add week to shopping list" merges Monday dinner with the rest of the week', async ({ page }) => {
   // Tall enough for the list to mount every row.
   await page.setViewportSize({ width: 390, height: 2400 })

@@ -11,6 +11,7 @@ import { CurrentWeekButton, WeekSelector } from '../components/plan/WeekSelector
 import { usePlanEdits } from '../hooks/plan/usePlanEdits'
 import { useWeek } from '../hooks/plan/useWeek'
 import { useShoppingAdditions } from '../hooks/shopping/useShoppingAdditions'
+import { useIsShortWindow } from '../hooks/useIsShortWindow'
 import * as colors from '../style/colors'
 import * as spacing from '../style/spacing'
 
@@ -19,10 +20,16 @@ export function MenuPlannerScreen() {
   const { removeMeal } = usePlanEdits()
   const { addWeek } = useShoppingAdditions()
   const bottomClearance = useBottomClearance()
+  const isShortWindow = useIsShortWindow()
   const [targetSlot, setTargetSlot] = useState(null)
   const [openEntry, setOpenEntry] = useState(null)
   const openMeal = openEntry && week.findMeal(openEntry)
   const canShop = week.meals.some(meal => meal.recipe)
+  const addWeekButton = canShop && (
+    <Button icon='basket-plus-outline' label='Add week to shopping list' onPress={() => addWeek(week)} />
+  )
+  // On a short window the button follows the last day, which leaves more height for the week.
+  const hasFooter = canShop && !isShortWindow
 
   return (
     <Screen>
@@ -32,15 +39,15 @@ export function MenuPlannerScreen() {
       <WeekPlan
         key={week.dates[0]}
         week={week}
-        hasFooter={canShop}
+        hasFooter={hasFooter}
         onAdd={setTargetSlot}
         onOpen={setOpenEntry}
         onRemove={removeMeal}
-      />
-      {canShop && (
-        <View style={[styles.footer, { paddingBottom: bottomClearance - spacing.sm }]}>
-          <Button icon='basket-plus-outline' label='Add week to shopping list' onPress={() => addWeek(week)} />
-        </View>
+      >
+        {!hasFooter && addWeekButton}
+      </WeekPlan>
+      {hasFooter && (
+        <View style={[styles.footer, { paddingBottom: bottomClearance - spacing.sm }]}>{addWeekButton}</View>
       )}
       {targetSlot && <ChooseRecipeSheet target={targetSlot} onClose={() => setTargetSlot(null)} />}
       {openMeal && (
@@ -57,5 +64,10 @@ export function MenuPlannerScreen() {
 
 const styles = StyleSheet.create({
   weekSelector: { backgroundColor: colors.surfaceElevated },
-  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  footer: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 })

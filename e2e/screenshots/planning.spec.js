@@ -18,7 +18,7 @@ test('Shopping List', async ({ page }) => {
   await page.getByRole('radio', { name: 'By recipe' }).click()
   await captureAllSizes(page, 'shopping-by-recipe')
   await getDragHandle(page, 'cornstarch').first().click()
-  await captureScreen(page, 'shopping-row-options')
+  await captureAllSizes(page, 'shopping-row-options')
 })
 
 test('Shopping List gestures', async ({ page }) => {
@@ -50,7 +50,7 @@ test('Shopping List, all checked, with long text', async ({ page }) => {
     labels.map(label => buildTextLine(label, { checked: true })),
   )
   await page.getByRole('textbox').fill('Charcoal')
-  await captureScreen(page, 'shopping-done')
+  await captureAllSizes(page, 'shopping-done')
 })
 
 test('Menu Planner', async ({ page }) => {
@@ -109,7 +109,7 @@ test('Cook With, a large pantry and exclusions', async ({ page }) => {
   const commonIds = getQuickSuggestions([], catalog.ingredientsById).map(ingredient => ingredient.id)
   const pantry = buildPantry(...commonIds, 'milk', 'parsley')
   await openCookWith(page, { pantry, exclusions: [{ kind: 'ingredient', value: 'chili' }] })
-  await captureScreen(page, 'cook-with-large')
+  await captureAllSizes(page, 'cook-with-large')
 })
 
 test('Cook With, empty and without matches', async ({ page }) => {

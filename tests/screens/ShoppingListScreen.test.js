@@ -150,7 +150,7 @@ test('moves a row through its accessibility action', async () => {
   await runAccessibilityAction('Item 3', 'moveUp')
   await pressButton('Move or remove Item 3')
 
-  expect(await screen.findByText('2 of 3 in Other')).toBeOnTheScreen()
+  expect(await screen.findByText('Other · item 2 of 3')).toBeOnTheScreen()
 })
 
 test('moves a row with the buttons that its handle opens', async () => {
@@ -160,7 +160,7 @@ test('moves a row with the buttons that its handle opens', async () => {
   await pressButton('Move down')
   await pressButton('Move down')
 
-  expect(screen.getByText('3 of 3 in Other')).toBeOnTheScreen()
+  expect(screen.getByText('Other · item 3 of 3')).toBeOnTheScreen()
 })
 
 test('shares the list as text', async () => {

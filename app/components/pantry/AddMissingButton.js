@@ -43,7 +43,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     minHeight: sizes.touchTarget,
-    marginVertical: -spacing.sm,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
   },
   label: { flexShrink: 1 },
 })

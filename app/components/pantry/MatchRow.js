@@ -5,6 +5,7 @@ import { useShowRecipe } from '../../hooks/useShowRecipe'
 import * as colors from '../../style/colors'
 import * as radii from '../../style/radii'
 import * as spacing from '../../style/spacing'
+import { Card } from '../core/Card'
 import { ProgressBar } from '../core/ProgressBar'
 import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
@@ -18,38 +19,39 @@ export function MatchRow({ match }) {
   const { recipe, score, missingIngredientIds } = match
   const missingNames = missingIngredientIds.map(id => getGenericName(ingredientsById.get(id)))
   const isComplete = missingNames.length === 0
-  const handlePress = () => showRecipe(recipe)
 
   return (
-    <View style={styles.row}>
-      <Touchable aria-hidden onPress={handlePress}>
-        <CatalogPhoto item={recipe} isThumbnail style={styles.photo} />
-      </Touchable>
-      <View style={styles.fill}>
-        <Touchable style={styles.summary} onPress={handlePress}>
-          <View style={styles.titleRow}>
-            <Text variant='heading' style={styles.fill}>
-              {recipe.name}
-            </Text>
-            <Text variant='caption' isBold color={isComplete ? colors.success : colors.accentStrong}>
-              {Math.round(score * 100)}%
-            </Text>
+    <Card style={styles.card}>
+      <Touchable style={styles.summary} onPress={() => showRecipe(recipe)}>
+        <View style={styles.header}>
+          <CatalogPhoto item={recipe} isThumbnail style={styles.photo} />
+          <View style={styles.score}>
+            <View style={styles.titleRow}>
+              <Text variant='heading' style={styles.title}>
+                {recipe.name}
+              </Text>
+              <Text variant='caption' isBold color={isComplete ? colors.success : colors.accentStrong}>
+                {Math.round(score * 100)}%
+              </Text>
+            </View>
+            <ProgressBar label='Match' progress={score} />
           </View>
-          <ProgressBar label='Match' progress={score} />
-          <Text variant='caption' color={isComplete ? colors.success : colors.textSecondary}>
-            {isComplete ? 'You have everything' : `Missing: ${missingNames.join(', ')}`}
-          </Text>
-        </Touchable>
-        {!isComplete && <AddMissingButton match={match} />}
-      </View>
-    </View>
+        </View>
+        <Text variant='caption' color={isComplete ? colors.success : colors.textSecondary}>
+          {isComplete ? 'You have everything' : `Missing: ${missingNames.join(', ')}`}
+        </Text>
+      </Touchable>
+      {!isComplete && <AddMissingButton match={match} />}
+    </Card>
   )
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  photo: { width: 104, height: 104, borderRadius: radii.container },
-  fill: { flex: 1 },
-  summary: { gap: 6, paddingTop: 2 },
+  card: { padding: spacing.md },
+  summary: { gap: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  photo: { width: '30%', aspectRatio: 4 / 3, borderRadius: radii.control },
+  score: { flex: 1, gap: spacing.sm },
   titleRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  title: { flex: 1 },
 })

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { formatSlot } from '../../domain/plan/dates'
 import { capitalize, formatCount } from '../../domain/text'
+import { useIsShortWindow } from '../../hooks/useIsShortWindow'
 import * as colors from '../../style/colors'
 import * as radii from '../../style/radii'
 import * as spacing from '../../style/spacing'
@@ -24,6 +25,8 @@ export function EmptySlotTile({ date, slot, onPress }) {
 }
 
 export function MealTile({ meal: { entry, recipe }, onPress, onRemove }) {
+  const isShortWindow = useIsShortWindow()
+
   return (
     <Touchable
       aria-label={`${formatSlot(entry)}, ${entry.recipeName}, ${formatCount(entry.servings, 'serving')}`}
@@ -47,7 +50,7 @@ export function MealTile({ meal: { entry, recipe }, onPress, onRemove }) {
           </Text>
         </View>
       </View>
-      <Text variant='small' numberOfLines={2}>
+      <Text variant='small' numberOfLines={isShortWindow ? 1 : 2}>
         {entry.recipeName}
       </Text>
     </Touchable>

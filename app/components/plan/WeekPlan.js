@@ -5,8 +5,8 @@ import { ScrollContent } from '../core/ScrollContent'
 import { DayPlan } from './DayPlan'
 import { EmptyWeekCard } from './EmptyWeekCard'
 
-/** The seven days. A week that already has meals opens scrolled to today. The remaining props go to each DayPlan. */
-export function WeekPlan({ week, hasFooter, ...dayProps }) {
+/** The seven days, then children. A week with meals opens scrolled to today. The remaining props go to each DayPlan. */
+export function WeekPlan({ week, hasFooter, children, ...dayProps }) {
   const scrollRef = useRef(null)
   const shouldScrollRef = useRef(week.meals.length > 0)
 
@@ -29,6 +29,7 @@ export function WeekPlan({ week, hasFooter, ...dayProps }) {
           {...dayProps}
         />
       ))}
+      {children}
     </ScrollContent>
   )
 }

@@ -3,8 +3,8 @@ import { capitalize } from '../../domain/text'
 import { useShoppingRow } from '../../hooks/shopping/useShoppingRow'
 import * as colors from '../../style/colors'
 import * as spacing from '../../style/spacing'
-import { Button } from '../core/Button'
-import { LabeledSection } from '../core/Section'
+import { Row } from '../core/Row'
+import { RowGroup } from '../core/RowGroup'
 import { Sheet } from '../core/Sheet'
 import { Text } from '../core/Text'
 import { useCloseAndRun } from '../core/useCloseAndRun'
@@ -16,25 +16,26 @@ export function RowOptionsSheet({ item: { row, rowIndex, section }, onClose }) {
 
   return (
     <Sheet title={capitalize(labels.text)} onClose={onClose}>
-      {labels.caption !== '' && (
-        <Text color={colors.textSecondary} style={styles.caption}>
-          {labels.caption}
+      <View style={styles.captions}>
+        <Text color={colors.textSecondary} aria-live='polite'>
+          {section.title} · item {rowIndex + 1} of {section.lines.length}
         </Text>
-      )}
-      <LabeledSection label={`${rowIndex + 1} of ${section.lines.length} in ${section.title}`}>
-        <View style={styles.moveButtons}>
-          {moveActions.map(({ name, ...buttonProps }) => (
-            <Button key={name} variant='secondary' style={styles.moveButton} {...buttonProps} />
-          ))}
-        </View>
-        <Button variant='danger' icon='trash-can-outline' label='Remove' onPress={() => closeAndRun(removeRow)} />
-      </LabeledSection>
+        {labels.caption !== '' && (
+          <Text variant='caption' color={colors.textSecondary}>
+            {labels.caption}
+          </Text>
+        )}
+      </View>
+      <RowGroup>
+        {moveActions.map(({ name, ...rowProps }) => (
+          <Row key={name} hasChevron={false} {...rowProps} />
+        ))}
+        <Row icon='trash-can-outline' label='Remove from list' isDestructive onPress={() => closeAndRun(removeRow)} />
+      </RowGroup>
     </Sheet>
   )
 }
 
 const styles = StyleSheet.create({
-  caption: { marginTop: -spacing.sm },
-  moveButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  moveButton: { flexGrow: 1 },
+  captions: { marginTop: -spacing.sm },
 })
