@@ -26,7 +26,7 @@ test('leaves no key or photo file after account deletion and a restart', async (
   await createSubmission(account, { name: 'Picnic Empanadas' })
   await openMore(page, { account, stored: { bookmarks: buildBookmarks(['mongolian-beef']) } })
   await pressButton(page, 'My Submissions')
-  await pressButton(page, 'New recipe')
+  await pressButton(page, 'Contribute')
   await fillRecipe(page, 'Sunday Pot Roast')
   await pressButton(page, 'Close')
   await pressButton(page, 'Back')

@@ -22,7 +22,7 @@ test('asks a signed-out cook to sign in, and then opens the form', async ({ page
   await openMore(page)
 
   await pressButton(page, 'Contribute a recipe')
-  await expect(page.getByRole('heading', { name: 'Sign in to share' })).toBeVisible()
+  await expect(page.getByRole('heading', { name: 'Sign in to contribute' })).toBeVisible()
   await signIn(page, createEmail())
   await getField(page, 'Display name').fill('Robin')
   await pressButton(page, 'Continue')
@@ -143,6 +143,6 @@ test('deletes a pending submission from the server', async ({ page }) => {
   await pressButton(page, 'Delete')
   await pressButton(page.getByRole('alertdialog'), 'Delete')
 
-  await expect(page.getByRole('heading', { name: 'Share your first recipe' })).toBeVisible()
+  await expect(page.getByRole('heading', { name: 'No recipes yet' })).toBeVisible()
   expect(await fetchSubmissions(account)).toEqual([])
 })

@@ -9,7 +9,7 @@ import * as artwork from '../style/artwork'
 
 const NO_RECIPES = {
   photos: [artwork.satay, artwork.empanadas, artwork.curry],
-  title: 'Be the first to share',
+  title: 'Be the first to contribute',
   message: 'Recipes from home cooks appear here once they’re approved.',
 }
 const ALL_HIDDEN = {
@@ -20,11 +20,11 @@ const ALL_HIDDEN = {
 
 export function CommunityScreen({ navigation }) {
   const { query, recipes, hiddenCount } = useCommunityRecipes()
-  const action = { label: 'Share a recipe', onPress: () => navigation.navigate('Contribute') }
+  const action = { label: 'Contribute a recipe', onPress: () => navigation.navigate('Contribute') }
 
   return (
     <Screen>
-      <Header title='Community' actions={<ContributeButton />} />
+      <Header title='Community' actions={<ContributeButton />} hasBareIcon />
       <HiddenRecipesNotice hiddenCount={hiddenCount} isBanner />
       <ServerList
         query={query}

@@ -82,7 +82,7 @@ function ContributeForm({ navigation, params = {} }) {
 export function ContributeScreen({ navigation, route }) {
   return (
     <SignInGate
-      title='Sign in to share'
+      title='Sign in to contribute'
       reason='An account puts your name on your recipe and lets you follow its review.'
     >
       <ContributeForm navigation={navigation} params={route.params} />

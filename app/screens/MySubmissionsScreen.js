@@ -27,9 +27,9 @@ function SubmissionList({ onContribute }) {
         offlineMessage='You’re offline. Queued recipes send by themselves.'
         emptyState={{
           photos: [artwork.curry, artwork.tamales, artwork.steak],
-          title: 'Share your first recipe',
+          title: 'No recipes yet',
           message: 'Your drafts and the recipes you send will be here.',
-          action: { label: 'Write a recipe', onPress: onContribute },
+          action: { label: 'Contribute a recipe', onPress: onContribute },
         }}
         renderItem={({ item }) => (
           <SubmissionCard
@@ -55,7 +55,7 @@ export function MySubmissionsScreen({ navigation }) {
   return (
     <SignInGate title='Sign in to see your recipes' reason='Your drafts and submissions belong to your account.'>
       <Screen>
-        <Header title='My Submissions' actions={<ContributeButton />} />
+        <Header title='My Submissions' actions={<ContributeButton />} hasBareIcon />
         <SubmissionList onContribute={() => navigation.navigate('Contribute')} />
       </Screen>
     </SignInGate>

@@ -3,7 +3,7 @@ import { SignInGate } from '../components/account/SignInGate'
 
 export function SignInScreen() {
   return (
-    <SignInGate title='Sign in' reason='With an account, you can share your own recipes with other cooks.'>
+    <SignInGate title='Sign in' reason='With an account, you can contribute your own recipes for other cooks to try.'>
       <GoBack />
     </SignInGate>
   )

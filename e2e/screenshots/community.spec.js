@@ -23,7 +23,7 @@ test('Community', async ({ page }) => {
   await recipeCard.click()
   await captureAllSizes(page, 'community-recipe')
   await pressButton(page, 'Report or block')
-  await captureScreen(page, 'community-report-or-block')
+  await captureAllSizes(page, 'community-report-or-block')
   await pressButton(page, /^Report this recipe/)
   await page.getByRole('radio', { name: 'Unsafe advice' }).click()
   await captureAllSizes(page, 'report')

@@ -124,7 +124,7 @@ describe('My Submissions', () => {
   test('does not list the recipes of another account', async () => {
     await renderSubmissions({ authorId: MORGAN.userId })
 
-    expect(screen.getByText('Share your first recipe')).toBeOnTheScreen()
+    expect(screen.getByText('No recipes yet')).toBeOnTheScreen()
   })
 
   test.each(['draft', 'queued'])('deletes a %s recipe and its photo without the server', async status => {
@@ -132,7 +132,7 @@ describe('My Submissions', () => {
 
     await confirmOption('Delete')
 
-    expect(screen.getByText('Share your first recipe')).toBeOnTheScreen()
+    expect(screen.getByText('No recipes yet')).toBeOnTheScreen()
     expect(adapters.photoFiles.listFileNames()).toEqual([])
   })
 

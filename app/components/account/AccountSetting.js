@@ -40,11 +40,14 @@ function SignedInRows({ profile }) {
 
   return (
     <RowGroup>
-      <Byline name={profile.displayName ?? 'No display name yet'} detail={profile.email} style={styles.profile}>
-        {isModerator && <Tag label='Moderator' tone='accent' />}
-      </Byline>
+      <Byline
+        name={profile.displayName ?? 'No display name yet'}
+        detail={profile.email}
+        tag={isModerator && <Tag label='Moderator' tone='accent' />}
+        style={styles.profile}
+      />
       <DisplayNameRow displayName={profile.displayName ?? ''} />
-      <Row icon='logout' label='Sign out' onPress={signOut} />
+      <Row icon='logout' label='Sign out' hasChevron={false} onPress={signOut} />
     </RowGroup>
   )
 }
@@ -57,7 +60,7 @@ function SignedOutRows() {
       <Row
         icon='account-circle-outline'
         label='Sign in'
-        description='Only needed to share or report recipes'
+        description='Only needed to contribute or report recipes'
         onPress={() => navigation.navigate('SignIn')}
       />
     </RowGroup>

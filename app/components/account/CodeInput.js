@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.container,
     backgroundColor: colors.surfaceElevated,
   },
-  activeBox: { borderWidth: 2, borderColor: colors.accentStrong },
+  activeBox: { borderWidth: 2, borderColor: colors.textPrimary },
   invalidBox: { borderColor: colors.error },
   // iOS ignores touches on a view whose opacity is 0.01 or less.
   input: { opacity: 0.02, color: 'transparent' },

@@ -13,7 +13,7 @@ const ACCOUNT_DELETION = {
   includesAccount: true,
   label: 'Delete my account and data',
   title: 'Delete your account?',
-  message: `This removes your profile and every recipe and photo you shared, and the ${LOCAL_DATA} on this phone. It can’t be undone.`,
+  message: `This removes your profile and every recipe and photo you contributed, and the ${LOCAL_DATA} on this phone. It can’t be undone.`,
   confirmLabel: 'Delete everything',
 }
 const LOCAL_DELETION = {

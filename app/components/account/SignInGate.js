@@ -59,7 +59,7 @@ function CredentialSteps({ title, reason }) {
 
 function NameStep() {
   return (
-    <SignInPage title='What should we call you?' description='This name appears on the recipes you share.'>
+    <SignInPage title='What should we call you?' description='This name appears on the recipes you contribute.'>
       <DisplayNameForm autoFocus submitLabel='Continue' />
     </SignInPage>
   )

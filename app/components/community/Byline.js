@@ -7,8 +7,8 @@ import { Text } from '../core/Text'
 // At the default text size. children wrap to the next line rather than leave less.
 const MIN_TEXT_WIDTH = 90
 
-/** An avatar with the initial of name, then name and detail. children end the row. */
-export function Byline({ name, detail, style, children }) {
+/** An avatar with the initial of name, then name with its tag, and detail. children end the row. */
+export function Byline({ name, tag, detail, style, children }) {
   const [initial] = name.toUpperCase()
   const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale
 
@@ -20,9 +20,12 @@ export function Byline({ name, detail, style, children }) {
         </Text>
       </View>
       <View style={[styles.text, { flexBasis }]}>
-        <Text isBold numberOfLines={1}>
-          {name}
-        </Text>
+        <View style={styles.nameRow}>
+          <Text isBold numberOfLines={1} style={styles.name}>
+            {name}
+          </Text>
+          {tag && <View>{tag}</View>}
+        </View>
         <Text variant='caption' color={colors.textSecondary} numberOfLines={2}>
           {detail}
         </Text>
@@ -43,4 +46,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentTint,
   },
   text: { flexGrow: 1, flexShrink: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flexShrink: 1 },
 })

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
+import { StyleSheet } from 'react-native'
 import { useUserId } from '../../hooks/account/useSession'
 import { useBlockedAuthors } from '../../hooks/community/useBlockedAuthors'
 import * as colors from '../../style/colors'
+import * as spacing from '../../style/spacing'
 import { IconButton } from '../core/IconButton'
 import { Row } from '../core/Row'
 import { RowGroup } from '../core/RowGroup'
@@ -33,13 +35,14 @@ function ReportOrBlockSheet({ recipe, onClose }) {
           <Row
             icon='account-check-outline'
             label={`Unblock ${recipe.authorName}`}
+            hasChevron={false}
             onPress={() => closeAndRun(() => unblockAuthor(recipe))}
           />
         ) : (
           <Row
             icon='account-cancel-outline'
             label={`Block ${recipe.authorName}`}
-            description='Hides their recipes from Community. Any that you saved stay.'
+            description='Hides their recipes from Community. Recipes you saved won’t be removed.'
             isDestructive
             onPress={() => closeAndRun(handleBlock)}
           />
@@ -56,17 +59,25 @@ export function RecipeAuthor({ recipe }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false)
 
   if (isOwnRecipe) {
-    return <Byline name={recipe.authorName} detail='You shared this recipe' />
+    return <Byline name={recipe.authorName} detail='You contributed this recipe' />
   }
   return (
-    <Byline name={recipe.authorName} detail={isAuthorBlocked(recipe) ? 'You blocked this cook' : 'Shared this recipe'}>
+    <Byline
+      name={recipe.authorName}
+      detail={isAuthorBlocked(recipe) ? 'You blocked this cook' : 'Contributed this recipe'}
+    >
       <IconButton
         icon='flag-outline'
         label='Report or block'
         color={colors.textSecondary}
+        style={styles.flagButton}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <ReportOrBlockSheet recipe={recipe} onClose={() => setIsSheetOpen(false)} />}
     </Byline>
   )
 }
+
+const styles = StyleSheet.create({
+  flagButton: { marginRight: -spacing.gutter },
+})

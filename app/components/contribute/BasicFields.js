@@ -32,7 +32,7 @@ function ServingsField() {
 
   return (
     <View style={styles.servings}>
-      <LabeledSection label='Serves'>
+      <LabeledSection label='Makes'>
         <ServingsStepper servings={field.value} onChange={field.onChange} />
       </LabeledSection>
     </View>

@@ -5,6 +5,7 @@ import { getIngredientTitle } from '../../domain/ingredientNames'
 import { useValuesChange } from '../../hooks/contribute/useValuesChange'
 import { useIngredientSuggestions } from '../../hooks/search/useIngredientSuggestions'
 import * as colors from '../../style/colors'
+import * as sizes from '../../style/sizes'
 import * as spacing from '../../style/spacing'
 import { FieldError } from '../core/FieldError'
 import { IconButton } from '../core/IconButton'
@@ -15,6 +16,9 @@ import { UnitField } from './UnitField'
 const MAX_SUGGESTION_COUNT = 3
 // At the default text size. Where they do not fit side by side, the name takes a line of its own.
 const MIN_WIDTHS = { name: 124, quantity: 62, unit: 84 }
+const MIN_FIELDS_WIDTH = MIN_WIDTHS.name + MIN_WIDTHS.quantity + MIN_WIDTHS.unit
+// The gutters, and the remove button with the gaps of its row.
+const RESERVED_WIDTH = 2 * spacing.gutter + sizes.touchTarget
 
 /** Stays open when the keyboard closes, so a screen reader can reach it, until another field is edited. */
 function NameSuggestions({ field, onSelect, onDismiss }) {
@@ -38,7 +42,8 @@ export const IngredientFields = memo(function IngredientFields({ index, onRemove
   const errors = useFormState({ name: path }).errors.ingredients?.[index] ?? {}
   const quantityRef = useRef(null)
   const [isSuggesting, setIsSuggesting] = useState(false)
-  const { fontScale } = useWindowDimensions()
+  const { width: windowWidth, fontScale } = useWindowDimensions()
+  const isWrapped = windowWidth - RESERVED_WIDTH < MIN_FIELDS_WIDTH * fontScale
   const getWidthStyle = key => ({ flexGrow: 1, flexShrink: 1, width: MIN_WIDTHS[key] * fontScale })
 
   function handleNameChange(name) {
@@ -53,7 +58,7 @@ export const IngredientFields = memo(function IngredientFields({ index, onRemove
   }
 
   return (
-    <View style={styles.fields}>
+    <View style={[styles.fields, isWrapped && index > 0 && styles.divided]}>
       <View style={styles.row}>
         <TextField
           ref={nameRef}
@@ -104,6 +109,7 @@ export const IngredientFields = memo(function IngredientFields({ index, onRemove
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.xs },
+  divided: { marginTop: spacing.xs, paddingTop: spacing.gutter, borderTopWidth: 1, borderTopColor: colors.border },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   // Takes nearly all of the spare width while it shares a line with the amount.
   name: { flexGrow: 100 },

@@ -1,6 +1,8 @@
+import { StyleSheet, View } from 'react-native'
 import { formatLastChange } from '../../domain/community/submissionRows'
 import { capitalize } from '../../domain/text'
 import * as colors from '../../style/colors'
+import * as radii from '../../style/radii'
 import { Card } from '../core/Card'
 import { IconButton } from '../core/IconButton'
 import { Tag } from '../core/Tag'
@@ -9,7 +11,13 @@ import { CardFooter } from './CardFooter'
 import { CardSummary } from './CardSummary'
 import { UploadStatus } from './UploadStatus'
 
-const STATUS_TONES = { draft: 'accent', queued: 'warning', pending: 'elevated', approved: 'success', rejected: 'error' }
+const STATUS_TONES = {
+  draft: 'neutral',
+  queued: 'warning',
+  pending: 'elevated',
+  approved: 'success',
+  rejected: 'error',
+}
 
 /** @param {{ row: import('../../domain/community/submissionRows').SubmissionRow, today: string }} props */
 export function SubmissionCard({ row, today, onOpen, onShowOptions }) {
@@ -18,7 +26,9 @@ export function SubmissionCard({ row, today, onOpen, onShowOptions }) {
   return (
     <Card>
       <CardSummary photo={row.photo} name={row.name} accessory={optionsButton} onPress={onOpen}>
-        <Tag label={capitalize(row.status)} tone={STATUS_TONES[row.status]} />
+        <View style={row.status === 'draft' && styles.draftOutline}>
+          <Tag label={capitalize(row.status)} tone={STATUS_TONES[row.status]} />
+        </View>
         <Text variant='caption' color={colors.textSecondary}>
           {formatLastChange(row, today)}
         </Text>
@@ -32,3 +42,13 @@ export function SubmissionCard({ row, today, onOpen, onShowOptions }) {
     </Card>
   )
 }
+
+const styles = StyleSheet.create({
+  draftOutline: {
+    alignSelf: 'flex-start',
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.textSecondary,
+    borderRadius: radii.tag,
+  },
+})
