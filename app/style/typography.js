@@ -1,8 +1,11 @@
 import * as fonts from './fonts'
 
-export const display = { fontFamily: fonts.title, fontSize: 32, lineHeight: 36 }
-export const title = { fontFamily: fonts.title, fontSize: 25, lineHeight: 30 }
-export const heading = { fontFamily: fonts.title, fontSize: 20, lineHeight: 23 }
+// Garamond's descenders extend below these line heights, where numberOfLines would clip them.
+const serif = { fontFamily: fonts.title, paddingVertical: 2, marginVertical: -2 }
+
+export const display = { ...serif, fontSize: 32, lineHeight: 36 }
+export const title = { ...serif, fontSize: 25, lineHeight: 30 }
+export const heading = { ...serif, fontSize: 20, lineHeight: 23 }
 export const body = { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 }
 export const reading = { fontFamily: fonts.regular, fontSize: 17, lineHeight: 26 }
 export const caption = { fontFamily: fonts.regular, fontSize: 14, lineHeight: 19 }
