@@ -3,13 +3,17 @@ import { listFacetOptions } from '../../domain/search/listFacetOptions'
 import { formatCount } from '../../domain/text'
 import { useCatalog } from '../../hooks/useCatalog'
 import { ChipGroup, ToggleChip } from '../core/Chip'
+import { Deferred } from '../core/Deferred'
 import { LabeledSection } from '../core/Section'
 import { FACET_TITLES } from './facetTitles'
+
+// The sections after these are below the viewport when the sheet opens.
+const INITIAL_SECTION_COUNT = 5
 
 export function FilterSections({ filters, facetCounts, onChange }) {
   const catalog = useCatalog()
 
-  return Object.entries(FACET_TITLES).map(([facet, title]) => (
+  const sections = Object.entries(FACET_TITLES).map(([facet, title]) => (
     <LabeledSection key={facet} label={title}>
       <ChipGroup>
         {listFacetOptions(facet, { catalog, filters, facetCounts }).map(
@@ -28,4 +32,11 @@ export function FilterSections({ filters, facetCounts, onChange }) {
       </ChipGroup>
     </LabeledSection>
   ))
+
+  return (
+    <>
+      {sections.slice(0, INITIAL_SECTION_COUNT)}
+      <Deferred>{sections.slice(INITIAL_SECTION_COUNT)}</Deferred>
+    </>
+  )
 }
