@@ -36,7 +36,7 @@ function RelaxationList({ icon, title, relaxations, onSubmit }) {
             {title}
           </Text>
           <Text variant='caption' color={colors.textSecondary}>
-            Try one of these.
+            Here’s what you can try.
           </Text>
         </View>
       </View>
